@@ -1,0 +1,3 @@
+export const locale = {
+  getLanguageCodes: () => navigator.languages.map(tag => new Intl.Locale(tag).language),
+};

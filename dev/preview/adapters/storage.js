@@ -1,0 +1,6 @@
+/** @type {import('~context/platformTypes').Storage} */
+export const storage = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async key => localStorage.removeItem(key),
+};
