@@ -8,6 +8,7 @@ const DEFAULT_STATE = {
   cameraPermission: 'undetermined',
   microphonePermission: 'undetermined',
   locationPermission: 'undetermined',
+  position: {lat: 25.1124, lng: 55.1986},
   layoutDirection: 'ltr',
   openedLinks: [],
 };
