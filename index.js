@@ -1,9 +1,12 @@
-/**
- * @format
- */
+import {AppRegistry} from 'react-native';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import {createNativePlatform} from '~native';
 
-AppRegistry.registerComponent(appName, () => App);
+import {name as appName} from './app.json';
+import App from './src/App';
+
+const platform = createNativePlatform();
+
+const NativeApp = () => <App platform={platform} />;
+
+AppRegistry.registerComponent(appName, () => NativeApp);

@@ -1,0 +1,3 @@
+import Restart from 'react-native-restart';
+
+export const restartApp = () => Restart.restart();
