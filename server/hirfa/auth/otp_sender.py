@@ -1,0 +1,60 @@
+"""Delivers sign-in codes through the carrier's email-to-SMS gateway."""
+
+import asyncio
+import logging
+import smtplib
+import ssl
+from email.message import EmailMessage
+from typing import Protocol
+
+from hirfa.config import SmtpSettings
+from hirfa.errors import ErrorCode, ServiceUnavailableError
+
+SMTP_TIMEOUT_SECONDS = 10
+
+logger = logging.getLogger(__name__)
+
+
+class MailUnavailableError(ServiceUnavailableError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.MAIL_UNAVAILABLE, "The sign-in code could not be sent")
+
+
+class OtpSender(Protocol):
+    async def send_code(self, phone: str, code: str) -> None:
+        """Deliver `code` to `phone`, or raise `MailUnavailableError`."""
+
+
+class SmtpOtpSender:
+    def __init__(self, settings: SmtpSettings) -> None:
+        self.settings = settings
+
+    async def send_code(self, phone: str, code: str) -> None:
+        message = EmailMessage()
+        message["From"] = self.settings.smtp_sender
+        message["To"] = f"{phone.removeprefix('+')}@{self.settings.sms_gateway_domain}"
+        message["Subject"] = "Hirfa"
+        # The recipient's language is not known before sign-in, so the body has no sentence.
+        message.set_content(f"Hirfa: {code}")
+        try:
+            await asyncio.to_thread(self.send_message, message)
+        except OSError as error:
+            # The text of an SMTP error can quote the recipient, so only its type is logged.
+            logger.warning("SMTP delivery failed: %s", type(error).__name__)
+            raise MailUnavailableError from error
+
+    def send_message(self, message: EmailMessage) -> None:
+        with self.open_connection() as connection:
+            if self.settings.smtp_security == "starttls":
+                connection.starttls(context=ssl.create_default_context())
+            if self.settings.smtp_username:
+                password = self.settings.smtp_password.get_secret_value()
+                connection.login(self.settings.smtp_username, password)
+            connection.send_message(message)
+
+    def open_connection(self) -> smtplib.SMTP:
+        host, port = self.settings.smtp_host, self.settings.smtp_port
+        if self.settings.smtp_security == "tls":
+            context = ssl.create_default_context()
+            return smtplib.SMTP_SSL(host, port, timeout=SMTP_TIMEOUT_SECONDS, context=context)
+        return smtplib.SMTP(host, port, timeout=SMTP_TIMEOUT_SECONDS)
