@@ -1,0 +1,164 @@
+"""Fixtures on a uniquely named database, on the PostgreSQL server of `DATABASE_URL`."""
+
+import os
+import shutil
+from contextlib import AsyncExitStack
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import delete, update
+from websockets.asyncio.client import connect
+
+from dev.databases import create_database, drop_database, migrate_database, replace_database_name
+from dev.otp_sender import LoggingOtpSender
+from hirfa.app import create_app
+from hirfa.config import Settings
+from hirfa.models import Base, Job, MaterialRequest
+from hirfa.realtime.push import SocketPushService
+from tests.support.api_client import ApiClient
+from tests.support.factory import Factory
+from tests.support.sockets import SocketClient, serve_app
+
+
+@pytest.fixture(scope="session", autouse=True)
+def default_environment():
+    """Hide the developer's own `HIRFA_` settings from the tests."""
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        for name in [name for name in os.environ if name.startswith("HIRFA_")]:
+            monkeypatch.delenv(name)
+        yield
+
+
+@pytest.fixture(scope="session")
+async def database_url():
+    server_url = os.environ.get("DATABASE_URL", "postgresql:///postgres")
+    url = replace_database_name(server_url, f"hirfa_test_{uuid4().hex}")
+    await create_database(url)
+    try:
+        await migrate_database(url)
+        yield url
+    finally:
+        await drop_database(url)
+
+
+@pytest.fixture(scope="session")
+def settings(database_url, tmp_path_factory):
+    return Settings(
+        database_url=database_url,
+        jwt_secret="test-secret-0123456789-abcdefghijklm",
+        media_directory=tmp_path_factory.mktemp("media"),
+        database_pool_size=5,
+    )
+
+
+@pytest.fixture(scope="session")
+def otp_sender():
+    return LoggingOtpSender()
+
+
+@pytest.fixture(scope="session")
+async def app(settings, otp_sender):
+    """The application without its lifespan: no listener and no scheduler run."""
+    app = create_app(settings, otp_sender, SocketPushService())
+    yield app
+    await app.state.engine.dispose()
+
+
+@pytest.fixture
+async def empty_database(app, settings):
+    async with app.state.session_factory.begin() as session:
+        await session.execute(update(Job).values(hired_quote_id=None))
+        await session.execute(update(MaterialRequest).values(accepted_reply_id=None))
+        for table in reversed(Base.metadata.sorted_tables):
+            await session.execute(delete(table))
+    shutil.rmtree(settings.media_directory)
+    settings.media_directory.mkdir()
+
+
+@pytest.fixture
+async def session(app, empty_database):
+    async with app.state.session_factory() as session:
+        yield session
+
+
+@pytest.fixture
+def api_client(app, empty_database):
+    return ApiClient.for_app(app)
+
+
+@pytest.fixture
+def factory(app, api_client):
+    return Factory(app, api_client)
+
+
+@pytest.fixture
+async def build_app(settings, otp_sender, empty_database):
+    """Return a function that builds another application on the same database."""
+    async with AsyncExitStack() as exit_stack:
+
+        def build(*, otp_sender=otp_sender, **overrides):
+            app = create_app(settings.model_copy(update=overrides), otp_sender, SocketPushService())
+            exit_stack.push_async_callback(app.state.engine.dispose)
+            return app
+
+        yield build
+
+
+@pytest.fixture
+async def live_server(build_app):
+    """The `host:port` of a server that shares only the database and media with `app`."""
+    async with serve_app(build_app()) as address:
+        yield address
+
+
+@pytest.fixture
+async def open_socket(live_server):
+    """Return a function that connects to `live_server` and, given a user, awaits `ready`."""
+    async with AsyncExitStack() as exit_stack:
+
+        async def open_client(user=None):
+            connection = connect(f"ws://{live_server}/ws", proxy=None)
+            socket = SocketClient(await exit_stack.enter_async_context(connection))
+            if user is not None:
+                await socket.send_message({"token": user.token})
+                assert await socket.receive_message() == {"type": "ready"}
+            return socket
+
+        yield open_client
+
+
+@pytest.fixture
+async def client(factory):
+    return await factory.create_client()
+
+
+@pytest.fixture
+async def pro(factory):
+    """A plumber with a 10 km radius, 4 km from `job`."""
+    return await factory.create_pro()
+
+
+@pytest.fixture
+async def shop(factory):
+    """A shop with a 10 km radius, 3 km from `material_request`."""
+    return await factory.create_shop()
+
+
+@pytest.fixture
+async def job(factory, client):
+    return await factory.create_job(client)
+
+
+@pytest.fixture
+async def quote(factory, job, pro):
+    return await factory.create_quote(job, pro)
+
+
+@pytest.fixture
+async def material_request(factory, client):
+    return await factory.create_request(client)
+
+
+@pytest.fixture
+async def reply(factory, material_request, shop):
+    return await factory.create_reply(material_request, shop)
