@@ -116,6 +116,14 @@ class InvalidInputError(ApiError):
         self.fields = fields
 
 
+class RangeNotSatisfiableError(ApiError):
+    status_code = HTTPStatus.REQUESTED_RANGE_NOT_SATISFIABLE
+
+    def __init__(self, content_range: str) -> None:
+        super().__init__(ErrorCode.VALIDATION_FAILED, "Range starts after the end of the file")
+        self.headers["Content-Range"] = content_range
+
+
 class RateLimitError(ApiError):
     status_code = HTTPStatus.TOO_MANY_REQUESTS
 

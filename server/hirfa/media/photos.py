@@ -1,6 +1,7 @@
 """Re-encodes an uploaded image as an upright JPEG without metadata."""
 
 import io
+import math
 from typing import BinaryIO
 
 from PIL import Image, ImageOps
@@ -35,8 +36,10 @@ def decode_image(file: BinaryIO) -> Image.Image:
     with Image.open(file, formats=ACCEPTED_FORMATS) as source:
         if source.width * source.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
-        # With reducing_gap=1 a JPEG is decoded at the smallest scale that covers the result.
-        source.thumbnail((MAX_SIDE_PX, MAX_SIDE_PX), reducing_gap=1)
+        # `draft` decodes a JPEG at a reduced scale, given a size with the source's aspect ratio.
+        scale = MAX_SIDE_PX / max(source.size)
+        source.draft(None, (math.ceil(source.width * scale), math.ceil(source.height * scale)))
+        source.thumbnail((MAX_SIDE_PX, MAX_SIDE_PX))
         upright = ImageOps.exif_transpose(source).convert("RGBA")
     # A new image holds none of the source's metadata, and makes transparent pixels white.
     image = Image.new("RGB", upright.size, "white")

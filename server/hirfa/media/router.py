@@ -8,6 +8,7 @@ from hirfa.dependencies import DatabaseSession
 from hirfa.media import service
 from hirfa.media.dependencies import Storage
 from hirfa.media.models import PHOTO_EXTENSION, VOICE_EXTENSION, MediaUsage
+from hirfa.media.responses import MediaFileResponse
 from hirfa.media.schemas import UploadedMedia
 
 CONTENT_TYPES = {PHOTO_EXTENSION: "image/jpeg", VOICE_EXTENSION: "audio/mp4"}
@@ -41,4 +42,4 @@ async def get_media(
     headers = {"X-Content-Type-Options": "nosniff"}
     if media.usage is MediaUsage.PUBLIC:
         headers["Cache-Control"] = "private, max-age=86400, immutable"
-    return FileResponse(path, media_type=CONTENT_TYPES[path.suffix], headers=headers)
+    return MediaFileResponse(path, media_type=CONTENT_TYPES[path.suffix], headers=headers)
