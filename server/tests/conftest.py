@@ -17,6 +17,7 @@ from hirfa.models import Base, Job, MaterialRequest
 from hirfa.realtime.push import SocketPushService
 from tests.support.api_client import ApiClient
 from tests.support.factory import Factory
+from tests.support.sign_in import SignInFlow
 from tests.support.sockets import SocketClient, serve_app
 
 
@@ -89,6 +90,11 @@ def api_client(app, empty_database):
 @pytest.fixture
 def factory(app, api_client):
     return Factory(app, api_client)
+
+
+@pytest.fixture
+def sign_in_flow(api_client, otp_sender):
+    return SignInFlow(api_client, otp_sender)
 
 
 @pytest.fixture

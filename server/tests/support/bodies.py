@@ -25,7 +25,7 @@ def format_market_date(*, days_from_today):
     return (today + timedelta(days=days_from_today)).isoformat()
 
 
-def build_profile_body(role, *, distance_km=4, **overrides):
+def build_profile_body(role, *, distance_km=1, **overrides):
     """The base location is `distance_km` north of the default approximate location."""
     return {
         "role": role,
