@@ -1,6 +1,6 @@
 """The caller's own account, profile and preferences."""
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hirfa.auth.models import AuthSession
@@ -64,7 +64,10 @@ async def update_preferences(
     for name, value in body.model_dump(exclude={"push_token"}, exclude_none=True).items():
         setattr(auth_session.user, name, value)
     if "push_token" in body.model_fields_set:
-        auth_session.push_token = body.push_token
+        # Assigning the attribute would raise if a concurrent logout has deleted the row.
+        await session.execute(
+            update(AuthSession).filter_by(id=auth_session.id).values(push_token=body.push_token)
+        )
     await publish_message(session, AccountChange(user_id=auth_session.user_id))
 
 
