@@ -36,7 +36,10 @@ const createLayerConfig = (directories, layerIndex) => {
   const higherDirectories = LAYERS.slice(0, layerIndex).flat();
   const patterns = [
     {regex: '(^|/)dev/', message: 'src/ must not import dev/.'},
-    {regex: '^\\.\\./\\.\\./', message: 'Use a ~ alias outside the current feature.'},
+    {
+      regex: '^\\.\\./\\.\\./(?!package\\.json)',
+      message: 'Use a ~ alias outside the current feature.',
+    },
   ];
   if (layerIndex > 0) {
     patterns.push(
