@@ -1,0 +1,27 @@
+import {useEffect} from 'react';
+import {useSelector} from 'react-redux';
+import {selectRefetchRequestCount} from '~redux/connectivitySlice';
+import {selectLanguage} from '~redux/preferencesSlice';
+import {selectAccount} from '~redux/sessionSlice';
+import {useGetAccountQuery, useUpdatePreferencesMutation} from '~services/accountApi';
+
+/** Keeps the account current, and tells the server this phone's language and push token. */
+export const useAccountSync = pushToken => {
+  const account = useSelector(selectAccount);
+  const language = useSelector(selectLanguage);
+  const refetchRequestCount = useSelector(selectRefetchRequestCount);
+  const {refetch} = useGetAccountQuery();
+  const [updatePreferences] = useUpdatePreferencesMutation();
+  const isOutdated = account.language !== language || account.pushToken !== pushToken;
+
+  useEffect(() => {
+    refetch();
+  }, [refetch, refetchRequestCount]);
+
+  // `refetchRequestCount` repeats a failed update when the connection returns.
+  useEffect(() => {
+    if (pushToken && isOutdated) {
+      updatePreferences({language, pushToken});
+    }
+  }, [isOutdated, language, pushToken, refetchRequestCount, updatePreferences]);
+};

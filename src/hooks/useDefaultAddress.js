@@ -1,0 +1,29 @@
+import {useStore} from 'react-redux';
+import {selectAccount} from '~redux/sessionSlice';
+import {jobsApi} from '~services/jobsApi';
+import {selectCachedItems} from '~services/pagination';
+import {requestsApi} from '~services/requestsApi';
+import {getAddressValues} from '~utils/address';
+
+/**
+ * Returns a function that gives the address fields of a new post: those of the user's latest post,
+ * or only the pin of the base location.
+ */
+export const useDefaultAddress = () => {
+  const store = useStore();
+
+  const getDefaultAddress = () => {
+    const state = store.getState();
+    const [latestPost] = [
+      ...selectCachedItems(state, jobsApi.endpoints.listJobs),
+      ...selectCachedItems(state, requestsApi.endpoints.listRequests),
+    ].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+    if (latestPost) {
+      return getAddressValues(latestPost);
+    }
+    const {baseLat, baseLng} = selectAccount(state);
+    return {location: {lat: baseLat, lng: baseLng}, addressText: '', district: ''};
+  };
+
+  return getDefaultAddress;
+};

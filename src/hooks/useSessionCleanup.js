@@ -1,0 +1,26 @@
+import {useEffect} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {usePlatform} from '~context/PlatformContext';
+import {deleteUnusedDraftFiles, selectDraftOwnerId} from '~redux/draftsSlice';
+import {selectToken} from '~redux/sessionSlice';
+
+/**
+ * Removes what an ended session left outside the store. It also runs at launch, which completes a
+ * clean-up that was interrupted.
+ */
+export const useSessionCleanup = () => {
+  const dispatch = useDispatch();
+  const {pushService} = usePlatform();
+  const token = useSelector(selectToken);
+  const draftOwnerId = useSelector(selectDraftOwnerId);
+
+  useEffect(() => {
+    dispatch(deleteUnusedDraftFiles());
+  }, [dispatch, draftOwnerId]);
+
+  useEffect(() => {
+    if (!token) {
+      pushService.unregister();
+    }
+  }, [pushService, token]);
+};

@@ -1,0 +1,17 @@
+import {api} from './api';
+import {definePagedQuery} from './pagination';
+import {provideRequestTag} from './tags';
+
+export const inboxApi = api.injectEndpoints({
+  endpoints: build => ({
+    listInboxRequests: build.infiniteQuery(
+      definePagedQuery(() => ({url: '/inbox'}), ['RequestList']),
+    ),
+    getInboxRequest: build.query({
+      query: requestId => ({url: `/inbox/${requestId}`}),
+      providesTags: provideRequestTag,
+    }),
+  }),
+});
+
+export const {useListInboxRequestsInfiniteQuery} = inboxApi;

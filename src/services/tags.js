@@ -1,0 +1,33 @@
+export const provideJobTag = (_result, _error, jobId) => [{type: 'Job', id: jobId}];
+
+export const provideRequestTag = (_result, _error, requestId) => [{type: 'Request', id: requestId}];
+
+const getJobTags = ({jobId}) => [{type: 'Job', id: jobId}, 'JobList', 'Account'];
+
+const getRequestTags = ({requestId}) => [
+  {type: 'Request', id: requestId},
+  'RequestList',
+  'Account',
+];
+
+/**
+ * Builds an `invalidatesTags` option. A refusal invalidates too, since it shows that the cache is
+ * stale. A network or server error does not: invalidation deletes entries that are needed offline.
+ */
+export const invalidateOnResponse = getTags => (_result, error, arg) =>
+  !error || error.status < 500 ? getTags(arg) : [];
+
+export const invalidateJob = invalidateOnResponse(getJobTags);
+
+export const invalidateRequest = invalidateOnResponse(getRequestTags);
+
+/** Returns the tags that a socket event makes stale. */
+export const getEventTags = event => {
+  if (event.type === 'job.created') {
+    return ['JobList'];
+  }
+  if (event.type === 'request.created') {
+    return ['RequestList'];
+  }
+  return [...(event.jobId ? getJobTags(event) : getRequestTags(event)), 'NotificationList'];
+};
