@@ -1,0 +1,53 @@
+import {createStyles} from '~context/ThemeContext';
+import {radii, spacing} from '~theme';
+import {Icon} from './Icon';
+import {Row} from './Layout';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+/**
+ * A single choice among a few options.
+ *
+ * @param {{options: {value: unknown, label: string, icon?: string}[]}} props
+ */
+export const ChipGroup = ({label, options, value, onChange, isDense = false}) => {
+  const styles = useStyles();
+
+  return (
+    <Row isWrapping gap={isDense ? 'xs' : 'sm'} role="radiogroup" aria-label={label}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'onPrimary' : 'text';
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={option.label}
+            onPress={() => onChange(option.value)}
+            style={[styles.chip, isDense && styles.denseChip, isSelected && styles.selectedChip]}>
+            {option.icon && <Icon name={option.icon} color={color} />}
+            <Text variant={isDense ? 'caption' : 'label'} weight="medium" color={color}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+};
+
+const useStyles = createStyles(colors => ({
+  chip: {
+    alignItems: 'center',
+    backgroundColor: colors.surfaceTint,
+    borderRadius: radii.control,
+    flexDirection: 'row',
+    flexGrow: 1,
+    gap: spacing.xs,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+  },
+  denseChip: {paddingHorizontal: spacing.xs},
+  selectedChip: {backgroundColor: colors.primary},
+}));

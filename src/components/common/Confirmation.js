@@ -1,0 +1,33 @@
+import {useAsyncAction} from '~hooks/useAsyncAction';
+import {ErrorBanner} from './Banner';
+import {Button} from './Button';
+import {SheetTitle} from './Sheet';
+import {Text} from './Text';
+
+/** Sheet content that names a consequence. A rejection of `onConfirm` is shown above the buttons. */
+export const Confirmation = ({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  onConfirm,
+  onCancel,
+}) => {
+  const {runAction, isPending, error} = useAsyncAction(onConfirm);
+
+  return (
+    <>
+      <SheetTitle>{title}</SheetTitle>
+      <Text color="textSecondary">{message}</Text>
+      <ErrorBanner error={error} />
+      <Button
+        variant={isDestructive ? 'danger' : 'accent'}
+        label={confirmLabel}
+        isBusy={isPending}
+        onPress={() => runAction()}
+      />
+      <Button variant="outline" label={cancelLabel} onPress={onCancel} />
+    </>
+  );
+};

@@ -1,0 +1,15 @@
+import {IconTile} from './IconTile';
+import {Column, Row} from './Layout';
+import {Text} from './Text';
+
+export const FeatureRow = ({icon, tone, title, message}) => (
+  <Row accessible gap="md">
+    <IconTile icon={icon} tone={tone} />
+    <Column isFlexible>
+      <Text weight="semibold">{title}</Text>
+      <Text variant="caption" color="textSecondary">
+        {message}
+      </Text>
+    </Column>
+  </Row>
+);

@@ -1,0 +1,43 @@
+import {useTranslation} from 'react-i18next';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createStyles} from '~context/ThemeContext';
+import {radii, spacing} from '~theme';
+import {IconButton} from './IconButton';
+import {Column, Row} from './Layout';
+import {Text} from './Text';
+
+export const Header = ({title, subtitle, onBack, actions}) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Row style={[styles.header, {paddingTop: insets.top + spacing.sm}]}>
+      {onBack && (
+        <IconButton variant="header" icon="arrow-left" label={t('common.back')} onPress={onBack} />
+      )}
+      <Column isFlexible style={onBack && styles.titleAfterBack}>
+        <Text role="heading" variant="title" color="onBrand" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle && (
+          <Text variant="caption" color="onBrandSecondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {actions}
+    </Row>
+  );
+};
+
+const useStyles = createStyles(colors => ({
+  header: {
+    backgroundColor: colors.brand,
+    borderBottomEndRadius: radii.header,
+    borderBottomStartRadius: radii.header,
+    paddingBottom: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  titleAfterBack: {marginStart: spacing.xs},
+}));

@@ -1,0 +1,66 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, RefreshControl} from 'react-native';
+import {useQueryRefresh} from '~hooks/useQueryRefresh';
+import {flattenPages} from '~services/pagination';
+import {Button} from './Button';
+import {ErrorState} from './EmptyState';
+import {Column} from './Layout';
+import {OfflineBanner} from './OfflineBanner';
+import {bodyStyle} from './ScrollBody';
+import {Skeleton} from './Skeleton';
+
+/** Renders an infinite query in each of its states. `header` stays above the items. */
+export const PaginatedList = ({query, header, emptyState, renderItem, bottomSpace}) => {
+  const {t} = useTranslation();
+  const refreshProps = useQueryRefresh(query);
+  const {currentData, error, isFetching, hasNextPage} = query;
+  const items = useMemo(() => flattenPages(currentData), [currentData]);
+
+  const renderPlaceholder = () => {
+    if (currentData) {
+      return emptyState;
+    }
+    if (error && !isFetching) {
+      return <ErrorState error={error} onRetry={query.refetch} />;
+    }
+    return <Skeleton lineCounts={[1, 1, 1]} />;
+  };
+
+  const loadNextPage = () => {
+    if (hasNextPage && !isFetching) {
+      query.fetchNextPage();
+    }
+  };
+
+  return (
+    <FlatList
+      data={items}
+      renderItem={renderItem}
+      contentContainerStyle={bodyStyle}
+      initialNumToRender={6}
+      windowSize={9}
+      onEndReached={loadNextPage}
+      refreshControl={<RefreshControl {...refreshProps} />}
+      ListEmptyComponent={renderPlaceholder()}
+      ListHeaderComponent={
+        <Column gap="md">
+          {currentData && <OfflineBanner updatedAt={query.fulfilledTimeStamp} />}
+          {header}
+        </Column>
+      }
+      ListFooterComponent={
+        <Column style={{paddingBottom: bottomSpace}}>
+          {hasNextPage && (
+            <Button
+              variant="link"
+              label={t('common.showMore')}
+              isBusy={isFetching}
+              onPress={loadNextPage}
+            />
+          )}
+        </Column>
+      }
+    />
+  );
+};

@@ -1,0 +1,47 @@
+import {useTranslation} from 'react-i18next';
+import {Button, ErrorBanner, IconLabel, SheetTitle} from '~components/common';
+import {useAsyncAction} from '~hooks/useAsyncAction';
+import {PriceBreakdown} from './PriceBreakdown';
+import {ProviderHeading} from './ProviderHeading';
+
+/**
+ * Sheet content that confirms a hire or an acceptance. `unavailableCode` is the error that the
+ * server would return, when the app knows it already.
+ */
+export const OfferConfirmation = ({offer, texts, unavailableCode, onConfirm, onClose}) => {
+  const {t} = useTranslation();
+  const {runAction, isPending, error} = useAsyncAction(onConfirm);
+
+  // While the request is pending, a changed status can be the result of this confirmation.
+  const knownError = unavailableCode && !isPending ? {code: unavailableCode} : null;
+  const isUnavailable = Boolean(knownError) || error?.status === 409;
+
+  return (
+    <>
+      <SheetTitle>{texts.title}</SheetTitle>
+      <ProviderHeading offer={offer} />
+      {isUnavailable ? (
+        <>
+          <ErrorBanner error={knownError ?? error} />
+          <Button variant="primary" label={t('comparison.seeLatest')} onPress={onClose} />
+        </>
+      ) : (
+        <>
+          <PriceBreakdown
+            isInSheet
+            price={offer.price}
+            currency={offer.currency}
+            totalLabel={texts.totalLabel}
+          />
+          <IconLabel icon="shield-lock-outline" label={texts.privacyMessage} />
+          {texts.declineMessage && (
+            <IconLabel icon="tag-remove-outline" label={texts.declineMessage} />
+          )}
+          <ErrorBanner error={error} />
+          <Button label={texts.confirmLabel} isBusy={isPending} onPress={runAction} />
+          <Button variant="outline" label={t('common.notYet')} onPress={onClose} />
+        </>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,34 @@
+import {StyleSheet} from 'react-native';
+import {Column, IconLabel, Row, Text} from '~components/common';
+import {spacing} from '~theme';
+
+/** The label above a control, and its error below. `note` stands at the end of the label's line. */
+export const FieldFrame = ({ref, label, note, errorMessage, style, children}) => (
+  <Column ref={ref} collapsable={false} style={[styles.frame, style]}>
+    {label && (
+      <Row isSpread isWrapping gap="xs">
+        <Text variant="label" weight="semibold">
+          {label}
+        </Text>
+        {note && (
+          <Text variant="caption" color="textSecondary">
+            {note}
+          </Text>
+        )}
+      </Row>
+    )}
+    {children}
+    {errorMessage && (
+      <IconLabel
+        accessible
+        role="alert"
+        aria-live="polite"
+        icon="alert-circle-outline"
+        color="danger"
+        label={errorMessage}
+      />
+    )}
+  </Column>
+);
+
+const styles = StyleSheet.create({frame: {gap: spacing.xs + spacing.xxs}});

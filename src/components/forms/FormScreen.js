@@ -1,0 +1,67 @@
+import {FormProvider} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {
+  Banner,
+  Button,
+  Column,
+  ErrorBanner,
+  OfflineBanner,
+  Screen,
+  ScrollBody,
+  Text,
+} from '~components/common';
+
+/**
+ * A scrolling form with its submit button pinned below. `submission` comes from `useFormSubmit`, and
+ * the optional `draft` from `useDraftForm`.
+ */
+export const FormScreen = ({
+  draft,
+  form = draft.form,
+  submission,
+  submitLabel,
+  SubmitButton = Button,
+  footnote,
+  children,
+  ...screenProps
+}) => {
+  const {t} = useTranslation();
+  const {submitForm, isSubmitting, error} = submission;
+
+  const footer = (
+    <>
+      <ErrorBanner error={error} />
+      <SubmitButton label={submitLabel} isBusy={isSubmitting} onPress={submitForm} />
+      {footnote && (
+        <Text isCentered variant="caption" color="textSecondary">
+          {footnote}
+        </Text>
+      )}
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Screen footer={footer} {...screenProps}>
+        <ScrollBody>
+          <OfflineBanner />
+          {/* A change made during the submission would not be sent, so the fields ignore touches. */}
+          <Column gap="md" style={isSubmitting && styles.locked}>
+            {draft?.isRestored && (
+              <Banner
+                icon="file-restore-outline"
+                message={t('forms.draftRestored')}
+                actionLabel={t('forms.startOver')}
+                onAction={draft.resetDraft}
+              />
+            )}
+            {children}
+          </Column>
+        </ScrollBody>
+      </Screen>
+    </FormProvider>
+  );
+};
+
+const styles = StyleSheet.create({locked: {pointerEvents: 'none'}});

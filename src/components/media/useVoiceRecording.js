@@ -1,0 +1,81 @@
+import {nanoid} from '@reduxjs/toolkit';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {Keyboard} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {MAX_VOICE_DURATION_SECONDS} from '~config/limits';
+import {usePlatform} from '~context/PlatformContext';
+import {useAppStateListener} from '~hooks/useAppStateListener';
+import {useAsyncAction} from '~hooks/useAsyncAction';
+import {usePermission} from '~hooks/usePermission';
+import {stopPlayback} from '~redux/mediaSlice';
+import {assignErrorCode} from '~utils/AppError';
+
+const LEVEL_HISTORY_LENGTH = 32;
+const INITIAL_PROGRESS = {elapsedSeconds: 0, levels: Array(LEVEL_HISTORY_LENGTH).fill(0)};
+
+/** Records one voice note and passes its attachment to `onRecorded`. */
+export const useVoiceRecording = onRecorded => {
+  const dispatch = useDispatch();
+  const {draftFiles, voiceRecorder} = usePlatform();
+  const {isDenied, requestPermission} = usePermission('microphone');
+  const [isRecording, setIsRecording] = useState(false);
+  const [progress, setProgress] = useState(INITIAL_PROGRESS);
+
+  const trackProgress = ({elapsedMs, level}) =>
+    setProgress(({levels}) => ({
+      elapsedSeconds: elapsedMs / 1000,
+      levels: [...levels.slice(1), level],
+    }));
+
+  const startRecording = async () => {
+    // On iOS a mounted player holds the audio session in playback mode.
+    dispatch(stopPlayback());
+    if (await requestPermission()) {
+      setProgress(INITIAL_PROGRESS);
+      await voiceRecorder.startRecording(trackProgress);
+      setIsRecording(true);
+    }
+  };
+
+  const saveRecording = async () => {
+    setIsRecording(false);
+    const {uri, durationSeconds} = await voiceRecorder.stopRecording();
+    const fileName = `${nanoid()}.m4a`;
+    await draftFiles.saveFile(uri, fileName);
+    onRecorded({fileName, durationSeconds: Math.max(Math.round(durationSeconds), 1)});
+  };
+
+  const {runAction, error} = useAsyncAction(step => assignErrorCode(step(), 'recording_failed'));
+
+  const stopRecording = () => {
+    if (isRecording) {
+      runAction(saveRecording);
+    }
+  };
+  const stopFromEffect = useEffectEvent(stopRecording);
+
+  // An incoming call also takes the app out of the foreground.
+  useAppStateListener(isActive => !isActive && stopRecording());
+
+  const hasReachedLimit = progress.elapsedSeconds >= MAX_VOICE_DURATION_SECONDS;
+  useEffect(() => {
+    if (hasReachedLimit) {
+      stopFromEffect();
+    }
+  }, [hasReachedLimit]);
+
+  // Releases the microphone on unmount.
+  useEffect(() => () => stopFromEffect(), []);
+
+  return {
+    isDenied,
+    isRecording,
+    progress,
+    error,
+    startRecording: () => {
+      Keyboard.dismiss();
+      runAction(startRecording);
+    },
+    stopRecording,
+  };
+};

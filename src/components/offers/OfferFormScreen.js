@@ -1,0 +1,16 @@
+import {Banner, GoBackButton} from '~components/common';
+import {FormScreen} from '~components/forms';
+import {SendPriceButton} from './OfferPrice';
+
+/** The form of a quote or a reply. With `closedMessage` the post takes no more offers. */
+export const OfferFormScreen = ({submission, closedMessage, children, ...formScreenProps}) => (
+  <FormScreen
+    submission={closedMessage ? {} : submission}
+    SubmitButton={closedMessage ? GoBackButton : SendPriceButton}
+    {...formScreenProps}>
+    {closedMessage && (
+      <Banner role="alert" tone="accent" icon="information-outline" message={closedMessage} />
+    )}
+    {children}
+  </FormScreen>
+);

@@ -1,0 +1,68 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {
+  Card,
+  Column,
+  Divider,
+  Icon,
+  IconTile,
+  Row,
+  StatusBadge,
+  Text,
+  Touchable,
+  UserText,
+} from '~components/common';
+import {Thumbnail} from '~components/media';
+import {sizes, spacing} from '~theme';
+import {getPhotoAttachments} from '~utils/attachments';
+
+/** The owner's summary of a post. `children` are its details, folded away while `isCollapsible`. */
+export const CollapsiblePost = ({post, icon, title, subtitle, isCollapsible, footer, children}) => {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [coverPhoto] = getPhotoAttachments(post);
+  const hasVisibleDetails = isExpanded || !isCollapsible;
+
+  const heading = (
+    <Row gap="md">
+      {coverPhoto && !hasVisibleDetails ? (
+        <Thumbnail photo={coverPhoto} style={styles.cover} />
+      ) : (
+        <IconTile icon={icon} />
+      )}
+      <Column isFlexible gap="xxs">
+        <UserText variant="heading" numberOfLines={hasVisibleDetails ? undefined : 1}>
+          {title}
+        </UserText>
+        <Row isWrapping style={styles.status}>
+          <StatusBadge status={post.status} />
+          <Text variant="caption" color="textSecondary" style={styles.subtitle}>
+            {subtitle}
+          </Text>
+        </Row>
+      </Column>
+      {isCollapsible && <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />}
+    </Row>
+  );
+
+  return (
+    <Card style={!hasVisibleDetails && styles.collapsedCard}>
+      {isCollapsible ? (
+        <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+          {heading}
+        </Touchable>
+      ) : (
+        heading
+      )}
+      {footer}
+      {hasVisibleDetails && <Divider />}
+      {hasVisibleDetails && children}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  collapsedCard: {paddingVertical: spacing.md},
+  cover: {width: sizes.touchTarget},
+  status: {rowGap: spacing.xxs},
+  subtitle: {flexShrink: 1},
+});
