@@ -1,0 +1,61 @@
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {OtpInput} from 'react-native-otp-entry';
+import {createStyles, useColors} from '~context/ThemeContext';
+import {fontFamilies, radii, sizes, spacing, textVariants} from '~theme';
+import {getLanguageDirection} from '~translations';
+import {extractDigits} from '~utils/text';
+
+export const CODE_LENGTH = 6;
+
+export const CodeInput = ({onChange, onFilled}) => {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const inputRef = useRef(null);
+
+  const textInputProps = {
+    'aria-label': t('signIn.code'),
+    // The library would reject Arabic digits, and truncate a pasted "123 456" before parsing it.
+    maxLength: undefined,
+    onChangeText: text => inputRef.current.setValue(extractDigits(text)),
+  };
+
+  return (
+    <OtpInput
+      ref={inputRef}
+      hideStick
+      numberOfDigits={CODE_LENGTH}
+      focusColor={colors.primary}
+      onTextChange={onChange}
+      onFilled={onFilled}
+      textInputProps={textInputProps}
+      theme={{
+        // The cells run left to right in every language.
+        containerStyle: [styles.cells, getLanguageDirection() === 'rtl' && styles.reversedCells],
+        pinCodeContainerStyle: styles.cell,
+        focusedPinCodeContainerStyle: styles.focusedCell,
+        pinCodeTextStyle: styles.digit,
+      }}
+    />
+  );
+};
+
+const useStyles = createStyles(colors => ({
+  cells: {gap: spacing.sm},
+  reversedCells: {flexDirection: 'row-reverse'},
+  cell: {
+    backgroundColor: colors.surface,
+    borderColor: colors.inputBorder,
+    borderRadius: radii.control,
+    flex: 1,
+    height: sizes.control + spacing.sm,
+  },
+  focusedCell: {borderWidth: 2},
+  digit: {
+    color: colors.text,
+    fontFamily: fontFamilies.latin.bold,
+    fontSize: textVariants.title.fontSize,
+    lineHeight: textVariants.title.lineHeight,
+  },
+}));

@@ -1,0 +1,69 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Avatar, Badge, Card, Column, Divider, Icon, Row, Text, UserText} from '~components/common';
+import {formatList, formatName, formatNumber, formatRating, joinFacts} from '~translations';
+
+/** @param {{statistics: {label: string, value: string, icon?: string}[]}} props */
+export const IdentityCard = ({userId, name, description, badge, statistics}) => (
+  <Card>
+    <Row gap="lg">
+      <Avatar isLarge userId={userId} name={name} />
+      <Column isFlexible gap="xs" style={styles.details}>
+        <UserText variant="title">{formatName(name)}</UserText>
+        <Text variant="caption" color="textSecondary">
+          {description}
+        </Text>
+        {badge}
+      </Column>
+    </Row>
+    <Divider />
+    <Row style={styles.statistics}>
+      {statistics.map(({label, value, icon}) => (
+        <Column accessible isFlexible key={label} style={styles.statistic}>
+          <Row gap="xs">
+            {icon && <Icon name={icon} color="star" />}
+            <Text variant="title">{value}</Text>
+          </Row>
+          <Text isCentered variant="caption" color="textSecondary">
+            {label}
+          </Text>
+        </Column>
+      ))}
+    </Row>
+  </Card>
+);
+
+/** @param {{pro: import('~services/generated/apiSchema').PublicPro}} props */
+export const ProIdentityCard = ({pro}) => {
+  const {t} = useTranslation();
+  const trades = formatList(pro.trades.map(trade => t(`trades.${trade}`)));
+  const rating =
+    pro.ratingCount > 0
+      ? {value: formatRating(pro.ratingAvg), icon: 'star'}
+      : {value: t('pro.new')};
+  const badge = pro.verified ? (
+    <Badge tone="success" icon="check-decagram" label={t('pro.licenceVerified')} />
+  ) : (
+    <Badge tone="accent" icon="clock-outline" label={t('pro.licencePending')} />
+  );
+
+  return (
+    <IdentityCard
+      userId={pro.id}
+      name={pro.displayName}
+      description={joinFacts(t(`proKinds.${pro.kind}`), trades)}
+      badge={badge}
+      statistics={[
+        {label: t('pro.rating'), ...rating},
+        {label: t('pro.reviews'), value: formatNumber(pro.ratingCount)},
+        {label: t('pro.jobsDone'), value: formatNumber(pro.jobsDone)},
+      ]}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  details: {alignItems: 'flex-start'},
+  statistics: {alignItems: 'flex-start'},
+  statistic: {alignItems: 'center'},
+});
