@@ -1,0 +1,114 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Banner, Confirmation, Divider, MenuRow, Sheet, SheetTitle} from '~components/common';
+import {useCancelJobMutation, useCompleteJobMutation} from '~services/jobsApi';
+import {usePostAgain} from '../usePostAgain';
+import {ReviewForm} from './ReviewForm';
+
+const JobMenu = ({job, onOpen, onClose}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+
+  const openEditForm = () => {
+    onClose();
+    navigation.navigate('EditJob', {jobId: job.id});
+  };
+
+  return (
+    <>
+      <SheetTitle>{t('job.options')}</SheetTitle>
+      {job.quoteCount === 0 ? (
+        <MenuRow icon="pencil-outline" label={t('job.edit')} onPress={openEditForm} />
+      ) : (
+        <Banner tone="muted" icon="pencil-off-outline" message={t('errors.job_has_quotes')} />
+      )}
+      <Divider />
+      <MenuRow
+        isDestructive
+        icon="close"
+        label={t('job.cancel')}
+        onPress={() => onOpen('cancel')}
+      />
+    </>
+  );
+};
+
+const CancelConfirmation = ({job, onClose}) => {
+  const {t} = useTranslation();
+  const [cancelJob] = useCancelJobMutation();
+
+  return (
+    <Confirmation
+      isDestructive
+      title={t('job.cancelTitle')}
+      message={job.hiredQuoteId ? t('job.cancelHiredMessage') : t('job.cancelOpenMessage')}
+      confirmLabel={t('job.cancel')}
+      cancelLabel={t('common.keep')}
+      onConfirm={() => cancelJob({jobId: job.id}).unwrap().then(onClose)}
+      onCancel={onClose}
+    />
+  );
+};
+
+const CompleteConfirmation = ({job, onOpen, onClose}) => {
+  const {t} = useTranslation();
+  const [completeJob] = useCompleteJobMutation();
+
+  const confirmCompletion = async () => {
+    await completeJob({jobId: job.id}).unwrap();
+    onOpen('review');
+  };
+
+  return (
+    <Confirmation
+      title={t('job.completeTitle')}
+      message={t('job.completeMessage')}
+      confirmLabel={t('job.confirmComplete')}
+      cancelLabel={t('common.notYet')}
+      onConfirm={confirmCompletion}
+      onCancel={onClose}
+    />
+  );
+};
+
+const ReplaceDraftConfirmation = ({job, onClose}) => {
+  const {t} = useTranslation();
+  const postAgain = usePostAgain(job);
+
+  const replaceDraft = () => {
+    onClose();
+    postAgain();
+  };
+
+  return (
+    <Confirmation
+      isDestructive
+      title={t('job.replaceDraftTitle')}
+      message={t('job.replaceDraftMessage')}
+      confirmLabel={t('job.replaceDraft')}
+      cancelLabel={t('common.keep')}
+      onConfirm={replaceDraft}
+      onCancel={onClose}
+    />
+  );
+};
+
+const SHEET_CONTENTS = {
+  menu: JobMenu,
+  cancel: CancelConfirmation,
+  complete: CompleteConfirmation,
+  review: ReviewForm,
+  replaceDraft: ReplaceDraftConfirmation,
+};
+
+/** The actions on a client's job. `name` is a key of `SHEET_CONTENTS`, or null to close the sheet. */
+export const JobSheet = ({job, name, onChange}) => {
+  const Content = SHEET_CONTENTS[name];
+  const closeSheet = () => onChange(null);
+
+  return (
+    <Sheet isVisible={name !== null} onClose={closeSheet}>
+      {Content && <Content job={job} onOpen={onChange} onClose={closeSheet} />}
+    </Sheet>
+  );
+};

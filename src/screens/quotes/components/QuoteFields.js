@@ -1,0 +1,55 @@
+import {useTranslation} from 'react-i18next';
+import {Card, Divider} from '~components/common';
+import {AmountField, ChoiceField, DateField, StepperField, TextField} from '~components/forms';
+import {VoiceField} from '~components/media';
+import {EarningsBanner} from '~components/offers';
+import {DAYS_RANGE, MAX_NOTE_LENGTH} from '~config/limits';
+import {formatBudget} from '~translations';
+
+export const QuoteFields = ({job}) => {
+  const {t} = useTranslation();
+  const budget = formatBudget(job);
+  const partsOptions = [
+    {value: true, label: t('quote.partsIncluded')},
+    {value: false, label: t('quote.partsExtra')},
+  ];
+
+  return (
+    <>
+      <Card>
+        <AmountField
+          autoFocus
+          name="price"
+          variant="display"
+          label={t('quote.yourPrice')}
+          note={budget && t('job.budgetSummary', {budget})}
+        />
+        <ChoiceField
+          isInline
+          isOptional
+          name="includesMaterials"
+          label={t('quote.parts')}
+          options={partsOptions}
+        />
+        <EarningsBanner />
+      </Card>
+      <Card>
+        <StepperField name="days" label={t('quote.daysOfWork')} range={DAYS_RANGE} />
+        <Divider />
+        <DateField isOptional name="visitDate" label={t('quote.visitDate')} />
+      </Card>
+      <Card>
+        <VoiceField />
+        <TextField
+          isPublic
+          multiline
+          name="note"
+          label={t('offers.note')}
+          note={t('common.optional')}
+          placeholder={t('quote.notePlaceholder')}
+          maxLength={MAX_NOTE_LENGTH}
+        />
+      </Card>
+    </>
+  );
+};
