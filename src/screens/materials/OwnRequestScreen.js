@@ -1,0 +1,85 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner, DetailScreen, Divider, NoCommissionBanner} from '~components/common';
+import {ChosenOffer} from '~components/offers';
+import {CollapsiblePost, PostAddress, PostPhotos} from '~components/posts';
+import {useOwnRequest} from '~hooks/usePostQueries';
+import {useRefetchOnFocus} from '~hooks/useQueryRefresh';
+import {useListRequestRepliesQuery} from '~services/repliesApi';
+import {AcceptSheet} from './components/AcceptSheet';
+import {OpenRequestReplies} from './components/OpenRequestReplies';
+import {RequestItems} from './components/RequestItems';
+import {RequestMenu} from './components/RequestMenu';
+import {convertReplyToOffer} from './replyFormat';
+import {formatRequestClosure, formatRequestSize, formatRequestTitle} from './requestFormat';
+
+export const OwnRequestScreen = ({route}) => {
+  const {requestId} = route.params;
+  const {t} = useTranslation();
+  const [request, requestQuery] = useOwnRequest(requestId);
+  const repliesQuery = useListRequestRepliesQuery(requestId);
+  const [offerToAccept, setOfferToAccept] = useState(null);
+  useRefetchOnFocus(repliesQuery);
+
+  if (!request) {
+    return <DetailScreen title={t('request.ownTitle')} query={requestQuery} />;
+  }
+
+  const replies = repliesQuery.currentData?.items;
+  const replyCount = replies?.length ?? request.replyCount;
+  const acceptedReply = replies?.find(reply => reply.id === request.acceptedReplyId);
+  const isOpen = request.status === 'open';
+  const isAccepted = request.status === 'accepted';
+
+  return (
+    <DetailScreen
+      title={t('request.ownTitle')}
+      actions={<RequestMenu request={request} />}
+      query={requestQuery}>
+      {!isOpen && !isAccepted && (
+        <Banner tone="accent" icon="information-outline" message={formatRequestClosure(request)} />
+      )}
+      <CollapsiblePost
+        post={request}
+        icon="truck-outline"
+        title={formatRequestTitle(request)}
+        subtitle={formatRequestSize(request)}
+        isCollapsible={isAccepted || (isOpen && replyCount > 0)}>
+        <RequestItems request={request} />
+        <PostPhotos post={request} />
+        <Divider />
+        <PostAddress post={request} />
+      </CollapsiblePost>
+      {isOpen && (
+        <>
+          <OpenRequestReplies
+            request={request}
+            replyCount={replyCount}
+            repliesQuery={repliesQuery}
+            onAccept={setOfferToAccept}
+          />
+          <NoCommissionBanner message={t('promise.payShop')} />
+        </>
+      )}
+      {isAccepted && (
+        <ChosenOffer
+          offer={acceptedReply && convertReplyToOffer(acceptedReply)}
+          target={{requestId}}
+          price={request.acceptedPrice}
+          currency={request.currency}
+          texts={{
+            title: t('accept.yourShop'),
+            privacyMessage: t('accept.sharedWithShop'),
+            totalLabel: t('promise.youPayShop'),
+          }}
+        />
+      )}
+      <AcceptSheet
+        request={request}
+        replies={replies}
+        offer={offerToAccept}
+        onClose={() => setOfferToAccept(null)}
+      />
+    </DetailScreen>
+  );
+};

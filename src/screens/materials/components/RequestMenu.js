@@ -1,0 +1,75 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Banner,
+  Confirmation,
+  Divider,
+  IconButton,
+  MenuRow,
+  Sheet,
+  SheetTitle,
+} from '~components/common';
+import {useCloseRequestMutation} from '~services/requestsApi';
+
+/** The header button and sheet that edit or close a request. */
+export const RequestMenu = ({request}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [closeRequest] = useCloseRequestMutation();
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
+
+  const openEditForm = () => {
+    closeSheet();
+    navigation.navigate('EditRequest', {requestId: request.id});
+  };
+
+  const menu = (
+    <>
+      <SheetTitle>{t('request.options')}</SheetTitle>
+      {request.replyCount === 0 ? (
+        <MenuRow icon="pencil-outline" label={t('request.edit')} onPress={openEditForm} />
+      ) : (
+        <Banner tone="muted" icon="pencil-off-outline" message={t('errors.request_has_replies')} />
+      )}
+      <Divider />
+      <MenuRow
+        isDestructive
+        icon="close"
+        label={t('request.close')}
+        onPress={() => setSheetName('close')}
+      />
+    </>
+  );
+
+  const closeConfirmation = (
+    <Confirmation
+      isDestructive
+      title={t('request.closeTitle')}
+      message={
+        request.acceptedReplyId ? t('request.closeAcceptedMessage') : t('request.closeOpenMessage')
+      }
+      confirmLabel={t('request.close')}
+      cancelLabel={t('common.keep')}
+      onConfirm={() => closeRequest({requestId: request.id}).unwrap().then(closeSheet)}
+      onCancel={closeSheet}
+    />
+  );
+
+  return (
+    <>
+      {(request.status === 'open' || request.status === 'accepted') && (
+        <IconButton
+          variant="header"
+          icon="dots-horizontal"
+          label={t('request.options')}
+          onPress={() => setSheetName('menu')}
+        />
+      )}
+      <Sheet isVisible={sheetName !== null} onClose={closeSheet}>
+        {sheetName === 'close' ? closeConfirmation : menu}
+      </Sheet>
+    </>
+  );
+};

@@ -1,0 +1,16 @@
+import {formatList, formatQuantity, i18n} from '~translations';
+
+const {t} = i18n;
+
+const MAX_TITLE_NAME_COUNT = 3;
+
+export const formatRequestTitle = ({items}) =>
+  formatList(items.slice(0, MAX_TITLE_NAME_COUNT).map(item => item.name));
+
+/** Returns the quantity of a single item, and the number of items otherwise. */
+export const formatRequestSize = ({items}) =>
+  items.length === 1 ? formatQuantity(items[0]) : t('request.itemCount', {count: items.length});
+
+/** Returns why a request takes no more replies, or null for an open request. */
+export const formatRequestClosure = request =>
+  request.status === 'open' ? null : t(`requestClosures.${request.status}`);

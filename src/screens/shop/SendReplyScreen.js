@@ -1,0 +1,96 @@
+import {useTranslation} from 'react-i18next';
+import {Card, DetailScreen, Section} from '~components/common';
+import {AmountField, TextField} from '~components/forms';
+import {EarningsBanner, OfferFormScreen} from '~components/offers';
+import {MAX_NOTE_LENGTH} from '~config/limits';
+import {useDraftForm} from '~hooks/useDraftForm';
+import {useDraftSubmit} from '~hooks/useDraftSubmit';
+import {useInboxRequest} from '~hooks/usePostQueries';
+import {RequestItems} from '~screens/materials/components/RequestItems';
+import {
+  formatRequestSize,
+  formatRequestTitle,
+  formatRequestClosure,
+} from '~screens/materials/requestFormat';
+import {useSendReplyMutation} from '~services/repliesApi';
+import {formatFieldNumber, isolateText, joinFacts} from '~translations';
+import {readNumber} from '~utils/numbers';
+import {trimToNull} from '~utils/text';
+import {DeliveryTimeField} from './components/DeliveryTimeField';
+
+const DEFAULT_DELIVERY_HOURS = 24;
+
+const getReplyValues = reply => ({
+  price: formatFieldNumber(reply?.totalPrice),
+  deliveryHours: formatFieldNumber(reply?.deliveryHours ?? DEFAULT_DELIVERY_HOURS),
+  note: reply?.note ?? '',
+});
+
+/** @returns {import('~services/generated/apiSchema').ReplyInput} */
+const buildReplyBody = values => ({
+  totalPrice: readNumber(values.price),
+  deliveryHours: readNumber(values.deliveryHours),
+  note: trimToNull(values.note),
+});
+
+const ReplyForm = ({request}) => {
+  const {t} = useTranslation();
+  const [sendReply] = useSendReplyMutation();
+  const draft = useDraftForm(
+    `reply:${request.id}`,
+    () => getReplyValues(request.myReply),
+    'onChange',
+  );
+
+  const sendValues = values =>
+    sendReply({requestId: request.id, body: buildReplyBody(values)}).unwrap();
+  const submission = useDraftSubmit(draft, sendValues, t('reply.sent'));
+
+  return (
+    <OfferFormScreen
+      title={request.myReply?.status === 'sent' ? t('reply.edit') : t('reply.send')}
+      subtitle={joinFacts(formatRequestSize(request), isolateText(formatRequestTitle(request)))}
+      draft={draft}
+      submission={submission}
+      submitLabel={t('reply.send')}
+      closedMessage={formatRequestClosure(request)}>
+      <Card>
+        <AmountField
+          autoFocus
+          name="price"
+          variant="display"
+          label={t('reply.totalPrice')}
+          hint={t('reply.totalHint')}
+        />
+        <EarningsBanner />
+      </Card>
+      <Card>
+        <DeliveryTimeField neededBy={request.neededBy} />
+        <TextField
+          isPublic
+          multiline
+          name="note"
+          label={t('offers.note')}
+          note={t('common.optional')}
+          placeholder={t('reply.notePlaceholder')}
+          maxLength={MAX_NOTE_LENGTH}
+        />
+      </Card>
+      <Section title={t('inbox.requestTitle')}>
+        <Card>
+          <RequestItems request={request} />
+        </Card>
+      </Section>
+    </OfferFormScreen>
+  );
+};
+
+export const SendReplyScreen = ({route}) => {
+  const {t} = useTranslation();
+  const [request, requestQuery] = useInboxRequest(route.params.requestId);
+
+  if (!request) {
+    return <DetailScreen title={t('reply.send')} query={requestQuery} />;
+  }
+  return <ReplyForm request={request} />;
+};
