@@ -55,5 +55,5 @@ export default defineConfig(({mode}) => ({
     // The libraries' 'use client' directives matter only to server rendering.
     rolldownOptions: {moduleTypes, checks: {moduleLevelDirective: false}},
   },
-  server: {host: '127.0.0.1', port: 5173, strictPort: true},
+  server: {host: '127.0.0.1', port: Number(process.env.PREVIEW_PORT ?? 5173), strictPort: true},
 }));

@@ -1,0 +1,57 @@
+import path from 'node:path';
+import {defineConfig} from '@playwright/test';
+import {
+  API_PORT,
+  API_URL,
+  findChromiumPath,
+  getTestDatabaseUrl,
+  PREVIEW_PORT,
+  PREVIEW_URL,
+} from './e2e/support/environment';
+
+const apiServer = {
+  name: 'api',
+  command: [
+    'dev/server-python -m dev.prepare_database --reset',
+    `dev/server-python -m uvicorn dev.main:app --port ${API_PORT} --log-level warning`,
+  ].join(' && '),
+  url: `${API_URL}/health`,
+  env: {
+    DATABASE_URL: getTestDatabaseUrl(),
+    // Playwright empties `test-results/` before each run.
+    HIRFA_MEDIA_DIRECTORY: path.join(__dirname, 'test-results/media'),
+    // Every test user requests a code from the loopback address.
+    HIRFA_CODE_REQUESTS_PER_IP_PER_HOUR: '100000',
+  },
+};
+
+const previewServer = {
+  name: 'preview',
+  command: `npx vite build dev/preview && npx vite preview dev/preview --port ${PREVIEW_PORT}`,
+  url: PREVIEW_URL,
+  env: {VITE_API_URL: API_URL},
+  timeout: 180_000,
+};
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  retries: 0,
+  reporter: 'list',
+  timeout: 90_000,
+  expect: {timeout: 15_000},
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: {width: 390, height: 844},
+    locale: 'en-US',
+    timezoneId: 'Asia/Dubai',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      args: ['--disable-background-networking', '--disable-component-update', '--disable-sync'],
+    },
+  },
+  webServer: [apiServer, previewServer],
+});
