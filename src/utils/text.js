@@ -36,13 +36,13 @@ export const convertToArabicNumerals = text =>
     .replace(/,/g, '٬')
     .replace(/\./g, '٫');
 
-/** Arabic letters join, so an Arabic name gets one initial. */
+/** Arabic letters join, so an Arabic name gets one initial: the first letter after its article. */
 export const getInitials = name => {
   const initialCount = hasArabicScript(name) ? 1 : 2;
   const words = name.replace(FORMAT_CHARACTER_PATTERN, '').trim().split(/\s+/);
   return words
     .slice(0, initialCount)
-    .map(word => Array.from(word)[0])
+    .map(word => Array.from(word.replace(/^ال(?=..)/, ''))[0])
     .join('')
     .toUpperCase();
 };

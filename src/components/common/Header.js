@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles} from '~context/ThemeContext';
-import {radii, spacing} from '~theme';
+import {radii, sizes, spacing} from '~theme';
 import {IconButton} from './IconButton';
 import {Column, Row} from './Layout';
 import {Text} from './Text';
@@ -16,7 +16,7 @@ export const Header = ({title, subtitle, onBack, actions}) => {
       {onBack && (
         <IconButton variant="header" icon="arrow-left" label={t('common.back')} onPress={onBack} />
       )}
-      <Column isFlexible style={onBack && styles.titleAfterBack}>
+      <Column isFlexible style={[styles.titles, onBack && styles.titleAfterBack]}>
         <Text role="heading" variant="title" color="onBrand" numberOfLines={2}>
           {title}
         </Text>
@@ -39,5 +39,6 @@ const useStyles = createStyles(colors => ({
     paddingBottom: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  titles: {justifyContent: 'center', minHeight: sizes.touchTarget + spacing.xxs},
   titleAfterBack: {marginStart: spacing.xs},
 }));

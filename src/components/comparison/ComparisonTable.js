@@ -56,7 +56,7 @@ const ColumnHead = ({offer, detail, onPress}) => {
         variant="caption"
         weight="semibold"
         direction={detectDirection(name)}
-        numberOfLines={2}>
+        numberOfLines={detail ? 2 : 3}>
         {name}
       </Text>
       {detail}

@@ -10,6 +10,9 @@ import {TextBox} from './TextBox';
 import {useField} from './useField';
 import {validateLength} from './validation';
 
+// The fraction of `maxLength` from which every field shows its character count.
+const COUNTER_THRESHOLD = 0.75;
+
 /**
  * A labelled text input. Text beyond `maxLength` is refused with a message and never cut off.
  * `isPublic` marks text that other users read before a hire, and warns if it holds a phone number.
@@ -24,6 +27,7 @@ export const TextField = ({
   maxLength,
   validate = text => validateLength(text, {minLength, maxLength}),
   deps,
+  hasCounter = false,
   isPublic = false,
   nextFieldName,
   style,
@@ -35,7 +39,7 @@ export const TextField = ({
   const field = useField({name, validate, deps});
 
   const length = countCharacters(field.value);
-  const hasCounter = maxLength !== undefined && length > 0;
+  const isCounterVisible = hasCounter || length > maxLength * COUNTER_THRESHOLD;
   const returnKeyProps = nextFieldName
     ? {
         returnKeyType: 'next',
@@ -48,7 +52,7 @@ export const TextField = ({
     <FieldFrame
       ref={field.frameRef}
       label={label}
-      note={hasCounter ? t('format.fraction', {value: length, max: maxLength}) : note}
+      note={isCounterVisible ? t('format.fraction', {value: length, max: maxLength}) : note}
       errorMessage={field.errorMessage}
       style={style}>
       <TextBox field={field} label={label} {...returnKeyProps} {...inputProps} />

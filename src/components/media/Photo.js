@@ -30,13 +30,14 @@ export const PhotoLayer = ({photo, isThumbnail, resizeMode = 'cover'}) => {
   );
 };
 
-/** Square unless `style` sets another aspect ratio. */
-export const Thumbnail = ({photo, style}) => {
+/** Square unless `style` sets another aspect ratio. `isFullSize` loads the full photo over it. */
+export const Thumbnail = ({photo, isFullSize = false, style}) => {
   const styles = useStyles();
   return (
     <View style={[styles.thumbnail, style]}>
       <Icon name="image-outline" size={sizes.iconLarge} color="inputBorder" />
       <PhotoLayer isThumbnail photo={photo} />
+      {isFullSize && <PhotoLayer photo={photo} />}
     </View>
   );
 };

@@ -30,7 +30,7 @@ export const PhotoGrid = ({
           <Touchable
             aria-label={t('media.photoPosition', {position: index + 1, total: photos.length})}
             onPress={() => setOpenIndex(index)}>
-            <Thumbnail photo={photo} style={{aspectRatio}} />
+            <Thumbnail photo={photo} isFullSize={columnCount === 1} style={{aspectRatio}} />
           </Touchable>
           {renderAccessory?.(photo)}
         </View>

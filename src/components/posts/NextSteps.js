@@ -3,7 +3,7 @@ import {Card, Divider, FeatureRow, IconLabel, Section, Text} from '~components/c
 import {formatDate, formatTimeLeft} from '~translations';
 
 /** What happens next to a post that has no offers. `steps` are props of `FeatureRow`. */
-export const NextSteps = ({title, steps, expiresAt}) => {
+export const NextSteps = ({steps, expiresAt}) => {
   const {t} = useTranslation();
 
   const timeLeft = (
@@ -13,7 +13,7 @@ export const NextSteps = ({title, steps, expiresAt}) => {
   );
 
   return (
-    <Section title={title} action={timeLeft}>
+    <Section title={t('posts.nextSteps')} action={timeLeft}>
       <Card>
         {steps.map(step => (
           <FeatureRow key={step.icon} {...step} />

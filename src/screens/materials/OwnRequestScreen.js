@@ -6,6 +6,7 @@ import {CollapsiblePost, PostAddress, PostPhotos} from '~components/posts';
 import {useOwnRequest} from '~hooks/usePostQueries';
 import {useRefetchOnFocus} from '~hooks/useQueryRefresh';
 import {useListRequestRepliesQuery} from '~services/repliesApi';
+import {joinFacts} from '~translations';
 import {AcceptSheet} from './components/AcceptSheet';
 import {OpenRequestReplies} from './components/OpenRequestReplies';
 import {RequestItems} from './components/RequestItems';
@@ -43,7 +44,10 @@ export const OwnRequestScreen = ({route}) => {
         post={request}
         icon="truck-outline"
         title={formatRequestTitle(request)}
-        subtitle={formatRequestSize(request)}
+        subtitle={joinFacts(
+          formatRequestSize(request),
+          isOpen && replyCount === 0 && t('request.replyCount', {count: 0}),
+        )}
         isCollapsible={isAccepted || (isOpen && replyCount > 0)}>
         <RequestItems request={request} />
         <PostPhotos post={request} />

@@ -1,11 +1,15 @@
-import {formatList, formatQuantity, i18n} from '~translations';
+import {formatQuantity, i18n} from '~translations';
 
 const {t} = i18n;
 
 const MAX_TITLE_NAME_COUNT = 3;
 
+// Item names often contain commas.
 export const formatRequestTitle = ({items}) =>
-  formatList(items.slice(0, MAX_TITLE_NAME_COUNT).map(item => item.name));
+  items
+    .slice(0, MAX_TITLE_NAME_COUNT)
+    .map(item => item.name)
+    .join(' + ');
 
 /** Returns the quantity of a single item, and the number of items otherwise. */
 export const formatRequestSize = ({items}) =>

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {Button, ErrorBanner, Screen, ScrollBody} from '~components/common';
@@ -16,22 +16,35 @@ export const CodeScreen = ({route}) => {
   const dispatch = useDispatch();
   const [verifyCode, verification] = useVerifyCodeMutation();
   const [requestCode, resending] = useRequestCodeMutation();
+  const inputRef = useRef(null);
   const [code, setCode] = useState('');
   const [resendCount, setResendCount] = useState(0);
   const {runAction, error} = useAsyncAction(sendRequest => sendRequest());
 
-  const submitCode = enteredCode =>
-    runAction(() => verifyCode({phone, code: enteredCode}).unwrap());
+  const clearCode = () => inputRef.current?.setValue('');
+
+  const sendCode = async enteredCode => {
+    const result = await verifyCode({phone, code: enteredCode});
+    // After a network or server error the code stays, for "Try again".
+    if (result.error?.status < 500) {
+      clearCode();
+    }
+    if (result.error) {
+      throw result.error;
+    }
+  };
+
+  const submitCode = enteredCode => runAction(() => sendCode(enteredCode));
 
   const resendCode = async () => {
     await requestCode(phone).unwrap();
-    setCode('');
+    clearCode();
     setResendCount(resendCount + 1);
     dispatch(showToast({title: t('signIn.codeResent')}));
   };
 
   const hasCompleteCode = code.length === CODE_LENGTH;
-  const isRetry = hasCompleteCode && (error?.code === 'network_error' || error?.status >= 500);
+  const isRetry = hasCompleteCode && error !== null;
   const footer = (
     <Button
       label={isRetry ? t('common.tryAgain') : t('signIn.verify')}
@@ -43,15 +56,18 @@ export const CodeScreen = ({route}) => {
 
   return (
     <Screen title={t('signIn.title')} footer={footer}>
-      {/* A new code empties the cells and restarts the countdown. */}
-      <ScrollBody key={resendCount}>
+      <ScrollBody>
         <StepIntro
           title={t('signIn.codeTitle')}
           message={t('signIn.codeMessage', {phone: formatPhone(phone)})}
         />
-        <CodeInput onChange={setCode} onFilled={submitCode} />
+        <CodeInput inputRef={inputRef} onChange={setCode} onFilled={submitCode} />
         <ErrorBanner error={error} />
-        <ResendButton isBusy={resending.isLoading} onPress={() => runAction(resendCode)} />
+        <ResendButton
+          key={resendCount}
+          isBusy={resending.isLoading}
+          onPress={() => runAction(resendCode)}
+        />
       </ScrollBody>
     </Screen>
   );

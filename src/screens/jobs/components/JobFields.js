@@ -49,6 +49,7 @@ export const JobFields = () => {
         <Card>
           <TextField
             isPublic
+            hasCounter
             name="title"
             label={t('jobForm.jobTitle')}
             placeholder={t('jobForm.titlePlaceholder')}

@@ -9,10 +9,12 @@ import {JobProgress} from './JobProgress';
 export const JobSummary = ({job, hasComparison, hasPro}) => {
   const {t} = useTranslation();
   const budget = formatBudget(job);
+  const isWaiting = job.status === 'open' && !hasComparison;
+  const detail = isWaiting ? t('job.quoteCount', {count: 0}) : formatRelativeTime(job.createdAt);
   const subtitle =
     hasComparison && budget
       ? t('job.budgetSummary', {budget})
-      : joinFacts(t(`trades.${job.trade}`), formatRelativeTime(job.createdAt));
+      : joinFacts(t(`trades.${job.trade}`), detail);
 
   return (
     <CollapsiblePost

@@ -23,13 +23,7 @@ export const OpenJobQuotes = ({job, quoteCount, quotesQuery, onHire}) => {
 
   return (
     <>
-      {quoteCount === 0 && (
-        <NextSteps
-          title={t('job.quoteCount', {count: 0})}
-          steps={steps}
-          expiresAt={job.expiresAt}
-        />
-      )}
+      {quoteCount === 0 && <NextSteps steps={steps} expiresAt={job.expiresAt} />}
       {quoteCount > 0 && quotes && <QuoteComparison quotes={quotes} onHire={onHire} />}
       {quoteCount > 0 && !quotes && <SectionPlaceholder query={quotesQuery} lineCount={7} />}
       <NoCommissionBanner message={t('promise.payPro')} />

@@ -20,8 +20,7 @@ export const OpenRequestReplies = ({request, replyCount, repliesQuery, onAccept}
         message: t('welcome.privateMessage'),
       },
     ];
-    const title = t('request.replyCount', {count: 0});
-    return <NextSteps title={title} steps={steps} expiresAt={request.expiresAt} />;
+    return <NextSteps steps={steps} expiresAt={request.expiresAt} />;
   }
   if (!replies) {
     return <SectionPlaceholder query={repliesQuery} lineCount={4} />;

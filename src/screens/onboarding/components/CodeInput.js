@@ -1,4 +1,3 @@
-import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {OtpInput} from 'react-native-otp-entry';
 import {createStyles, useColors} from '~context/ThemeContext';
@@ -8,11 +7,10 @@ import {extractDigits} from '~utils/text';
 
 export const CODE_LENGTH = 6;
 
-export const CodeInput = ({onChange, onFilled}) => {
+export const CodeInput = ({inputRef, onChange, onFilled}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const colors = useColors();
-  const inputRef = useRef(null);
 
   const textInputProps = {
     'aria-label': t('signIn.code'),
