@@ -13,6 +13,10 @@ jest.mock('react-native-localize', () => ({
   ]),
 }));
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
