@@ -62,3 +62,8 @@ textarea {
   border-radius: 2px;
   background: #8593a6;
 }
+
+/* On a phone `thumbColor` applies in both states of a switch; the browser renderer uses teal when on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

@@ -11,6 +11,26 @@ const isProjectSource = createFilter(['src/**/*.js', 'dev/**/*.js'], null, {
 const extensions = ['.web.js', '.mjs', '.js', '.json'];
 const moduleTypes = {'.js': 'jsx'};
 
+const transformWorklets = async (source, filename) => {
+  const {code, map} = await transformAsync(source, {
+    filename,
+    configFile: false,
+    parserOpts: {plugins: ['jsx']},
+    plugins: ['react-native-worklets/plugin'],
+    sourceMaps: true,
+  });
+  return {code, map};
+};
+
+// The zoom library relies on the app's Babel step for its worklets, which Metro runs on all packages.
+const zoomLibraryPlugin = {
+  name: 'zoom-library-worklets',
+  transform: {
+    filter: {id: /node_modules\/react-native-zoom-toolkit\//},
+    handler: transformWorklets,
+  },
+};
+
 const projectSourcePlugin = {
   name: 'project-source',
   enforce: 'pre',
@@ -18,13 +38,7 @@ const projectSourcePlugin = {
     if (!isProjectSource(filename)) {
       return null;
     }
-    const {code, map} = await transformAsync(source, {
-      filename,
-      configFile: false,
-      parserOpts: {plugins: ['jsx']},
-      plugins: ['react-native-worklets/plugin'],
-      sourceMaps: true,
-    });
+    const {code, map} = await transformWorklets(source, filename);
     return transformWithOxc(code, filename, {lang: 'jsx'}, map);
   },
 };
@@ -32,7 +46,7 @@ const projectSourcePlugin = {
 export default defineConfig(({mode}) => ({
   root: import.meta.dirname,
   clearScreen: false,
-  plugins: [projectSourcePlugin],
+  plugins: [zoomLibraryPlugin, projectSourcePlugin],
   define: {
     __DEV__: mode === 'development',
     global: 'globalThis',
@@ -46,7 +60,7 @@ export default defineConfig(({mode}) => ({
   },
   optimizeDeps: {
     include: ['react/jsx-runtime'],
-    rolldownOptions: {moduleTypes, resolve: {extensions}},
+    rolldownOptions: {moduleTypes, plugins: [zoomLibraryPlugin], resolve: {extensions}},
   },
   build: {
     outDir: path.join(projectDirectory, 'dist/preview'),
