@@ -14,6 +14,7 @@ const DEVICE_LIBRARIES = [
   'react-native-localize',
   'react-native-maps',
   'react-native-nitro-*',
+  'react-native-permissions',
   'react-native-restart',
   'react-native-video*',
   'react-native-vision-camera',
