@@ -43,6 +43,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         title="Hirfa API",
         version="1.0.0",
         lifespan=lifespan,
+        # The schema is published as server/openapi.json. This also removes /docs and /redoc.
+        openapi_url=None,
         responses=ERROR_RESPONSES,
         generate_unique_id_function=lambda route: route.name,
     )

@@ -4,13 +4,16 @@ import asyncio
 import logging
 import smtplib
 import ssl
+from concurrent.futures import ThreadPoolExecutor
 from email.message import EmailMessage
+from email.utils import formatdate, make_msgid
 from typing import Protocol
 
 from hirfa.config import SmtpSettings
 from hirfa.errors import ErrorCode, ServiceUnavailableError
 
 SMTP_TIMEOUT_SECONDS = 10
+MAX_SMTP_CONNECTIONS = 16
 
 logger = logging.getLogger(__name__)
 
@@ -28,16 +31,21 @@ class OtpSender(Protocol):
 class SmtpOtpSender:
     def __init__(self, settings: SmtpSettings) -> None:
         self.settings = settings
+        # On asyncio's default executor, an unresponsive relay would also block media file access.
+        self.executor = ThreadPoolExecutor(MAX_SMTP_CONNECTIONS, thread_name_prefix="smtp")
 
     async def send_code(self, phone: str, code: str) -> None:
         message = EmailMessage()
         message["From"] = self.settings.smtp_sender
         message["To"] = f"{phone.removeprefix('+')}@{self.settings.sms_gateway_domain}"
         message["Subject"] = "Hirfa"
+        message["Date"] = formatdate()
+        message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
         # The recipient's language is not known before sign-in, so the body has no sentence.
         message.set_content(f"Hirfa: {code}")
         try:
-            await asyncio.to_thread(self.send_message, message)
+            loop = asyncio.get_running_loop()
+            await loop.run_in_executor(self.executor, self.send_message, message)
         except OSError as error:
             # The text of an SMTP error can quote the recipient, so only its type is logged.
             logger.warning("SMTP delivery failed: %s", type(error).__name__)

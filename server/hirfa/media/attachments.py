@@ -31,6 +31,8 @@ async def attach_media(
             Media.key.in_(keys),
             Media.owner_id == owner_id,
             Media.usage.in_([MediaUsage.UNATTACHED, usage]),
+            # An interrupted clean-up may already have deleted the files of an expired row.
+            or_(Media.expires_at.is_(None), Media.expires_at > func.now()),
         )
         .values(usage=usage, expires_at=None)
         .returning(Media)

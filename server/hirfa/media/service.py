@@ -13,7 +13,7 @@ from sqlalchemy import ColumnElement, delete, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hirfa.clock import get_current_time
-from hirfa.errors import ErrorCode, NotFoundError, PayloadTooLargeError
+from hirfa.errors import ErrorCode, NotFoundError, PayloadTooLargeError, ServiceUnavailableError
 from hirfa.media.models import (
     PHOTO_EXTENSION,
     UNATTACHED_LIFETIME,
@@ -61,8 +61,17 @@ async def store_upload(
         expires_at=get_current_time() + UNATTACHED_LIFETIME,
     )
     session.add(media)
-    await session.flush()
-    await storage.save_files(media.key, upload.content, upload.thumbnail)
+    # Files are deleted through their row, so a crash must not leave a file without one.
+    await session.commit()
+
+    # An account deletion has either finished, and this raises, or waits for the files.
+    await lock_user(session, owner_id)
+    try:
+        await storage.save_files(media.key, upload.content, upload.thumbnail)
+    except ServiceUnavailableError:
+        await session.delete(media)
+        await session.commit()
+        raise
     return media
 
 

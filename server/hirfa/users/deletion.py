@@ -1,5 +1,6 @@
 """Account deletion: ends the user's open work, then erases their personal data."""
 
+import logging
 from uuid import UUID
 
 from sqlalchemy import delete, func, select, union_all, update
@@ -25,22 +26,33 @@ from hirfa.replies.service import withdraw_reply
 from hirfa.reviews.models import Review
 from hirfa.users.locking import lock_user
 from hirfa.users.models import ShopProfile, User
+from hirfa.users.redaction import redact_jobs, redact_requests
 
 ERASED_LOCATION = {"exact_lat": None, "exact_lng": None, "address_text": None}
 ERASED_VOICE_NOTE = {"voice_key": None, "voice_duration_seconds": None}
+
+logger = logging.getLogger(__name__)
 
 
 async def delete_account(session: AsyncSession, storage: MediaStorage, *, user_id: UUID) -> None:
     await lock_user(session, user_id)
     await end_jobs(session, user_id)
     await end_requests(session, user_id)
+    # Redaction searches for the name and the addresses, so it precedes their erasure.
+    user = await session.get_one(User, user_id)
+    await redact_jobs(session, user)
+    await redact_requests(session, user)
     await erase_content(session, user_id)
     await erase_profile(session, user_id)
     await delete_auth_sessions(session, AuthSession.user_id == user_id)
     # Files cannot be rolled back, so they go after the commit. If this process stops in
     # between, the scheduled task deletes them, because `erase_content` has expired their rows.
     await session.commit()
-    await delete_media(session, storage, Media.owner_id == user_id)
+    try:
+        await delete_media(session, storage, Media.owner_id == user_id)
+    except OSError as error:
+        logger.error("Deleting media files failed; the scheduled task retries: %s", error.strerror)
+        await session.rollback()
 
 
 async def end_jobs(session: AsyncSession, user_id: UUID) -> None:

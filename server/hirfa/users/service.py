@@ -61,6 +61,8 @@ async def update_preferences(
     session: AsyncSession, auth_session: AuthSession, body: PreferencesInput
 ) -> None:
     await lock_user(session, auth_session.user_id)
+    # Read after the row lock: assigning the value that a stale object holds issues no UPDATE.
+    await session.refresh(auth_session.user)
     for name, value in body.model_dump(exclude={"push_token"}, exclude_none=True).items():
         setattr(auth_session.user, name, value)
     if "push_token" in body.model_fields_set:
