@@ -3,22 +3,29 @@
 import os
 import shutil
 from contextlib import AsyncExitStack
-from uuid import uuid4
+from functools import partial
 
 import pytest
-from sqlalchemy import delete, update
-from websockets.asyncio.client import connect
 
-from dev.databases import create_database, drop_database, migrate_database, replace_database_name
+from dev.databases import migrate_database
 from dev.otp_sender import LoggingOtpSender
 from hirfa.app import create_app
 from hirfa.config import Settings
-from hirfa.models import Base, Job, MaterialRequest
+from hirfa.database import open_connection
 from hirfa.realtime.push import SocketPushService
+from hirfa.scheduler import run_scheduled_tasks
 from tests.support.api_client import ApiClient
+from tests.support.databases import (
+    create_temporary_database,
+    delete_all_rows,
+    wait_for_blocked_transactions,
+)
 from tests.support.factory import Factory
+from tests.support.scenario import Scenario
+from tests.support.server_process import build_environment
 from tests.support.sign_in import SignInFlow
-from tests.support.sockets import SocketClient, serve_app
+from tests.support.smtp import run_smtp_listener
+from tests.support.sockets import connect_socket, serve_app
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -32,14 +39,9 @@ def default_environment():
 
 @pytest.fixture(scope="session")
 async def database_url():
-    server_url = os.environ.get("DATABASE_URL", "postgresql:///postgres")
-    url = replace_database_name(server_url, f"hirfa_test_{uuid4().hex}")
-    await create_database(url)
-    try:
+    async with create_temporary_database() as url:
         await migrate_database(url)
         yield url
-    finally:
-        await drop_database(url)
 
 
 @pytest.fixture(scope="session")
@@ -67,11 +69,7 @@ async def app(settings, otp_sender):
 
 @pytest.fixture
 async def empty_database(app, settings):
-    async with app.state.session_factory.begin() as session:
-        await session.execute(update(Job).values(hired_quote_id=None))
-        await session.execute(update(MaterialRequest).values(accepted_reply_id=None))
-        for table in reversed(Base.metadata.sorted_tables):
-            await session.execute(delete(table))
+    await delete_all_rows(app.state.session_factory)
     shutil.rmtree(settings.media_directory)
     settings.media_directory.mkdir()
 
@@ -80,6 +78,31 @@ async def empty_database(app, settings):
 async def session(app, empty_database):
     async with app.state.session_factory() as session:
         yield session
+
+
+@pytest.fixture
+async def wait_until_blocked(database_url):
+    """Return a function that waits until `transaction_count` transactions wait for a lock."""
+    connection = await open_connection(database_url)
+    yield partial(wait_for_blocked_transactions, connection)
+    await connection.close()
+
+
+@pytest.fixture
+def run_tasks(app):
+    return partial(run_scheduled_tasks, app.state.session_factory, app.state.storage)
+
+
+@pytest.fixture
+async def smtp_listener():
+    async with run_smtp_listener() as listener:
+        yield listener
+
+
+@pytest.fixture
+def production_environment(monkeypatch, settings, smtp_listener):
+    for name, value in build_environment(settings, smtp_listener).items():
+        monkeypatch.setenv(name, value)
 
 
 @pytest.fixture
@@ -123,12 +146,7 @@ async def open_socket(live_server):
     async with AsyncExitStack() as exit_stack:
 
         async def open_client(user=None):
-            connection = connect(f"ws://{live_server}/ws", proxy=None)
-            socket = SocketClient(await exit_stack.enter_async_context(connection))
-            if user is not None:
-                await socket.send_message({"token": user.token})
-                assert await socket.receive_message() == {"type": "ready"}
-            return socket
+            return await exit_stack.enter_async_context(connect_socket(live_server, user))
 
         yield open_client
 
@@ -168,3 +186,12 @@ async def material_request(factory, client):
 @pytest.fixture
 async def reply(factory, material_request, shop):
     return await factory.create_reply(material_request, shop)
+
+
+@pytest.fixture(scope="module")
+async def scenario(app):
+    """Shared by a module's tests, which therefore must not use `empty_database`."""
+    scenario = Scenario(app)
+    await scenario.create_users()
+    await scenario.create_resources()
+    return scenario

@@ -17,8 +17,9 @@ async def post_job_content(api_client, client, content):
     return await api_client.post("/jobs", content=content, headers=headers, user=client)
 
 
-async def test_unknown_route_has_an_error_body(api_client):
-    assert parse_error(await api_client.get("/unknown")) == (404, "not_found")
+@pytest.mark.parametrize("path", ["/unknown", "/docs", "/openapi.json"])
+async def test_unknown_route_has_an_error_body(api_client, path):
+    assert parse_error(await api_client.get(path)) == (404, "not_found")
 
 
 async def test_wrong_method_has_an_error_body(api_client):

@@ -4,13 +4,8 @@ import pytest
 from sqlalchemy import func, select, update
 
 from hirfa.models import AuthSession, Job, MaterialRequest, Media, Quote, SignInCode
-from hirfa.scheduler import ADVISORY_LOCK_ID, run_scheduled_tasks
+from hirfa.scheduler import ADVISORY_LOCK_ID
 from tests.support.media import list_media_files
-
-
-@pytest.fixture
-def run_tasks(app):
-    return lambda: run_scheduled_tasks(app.state.session_factory, app.state.storage)
 
 
 async def advance_media_age(session, age):

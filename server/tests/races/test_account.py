@@ -32,3 +32,14 @@ async def test_push_token_update_tolerates_a_concurrent_logout(
     await session.rollback()
 
     assert (await patch).status_code == 200
+
+
+async def test_switch_turned_off_and_on_stays_on(api_client, race_requests, client):
+    await race_requests(
+        User,
+        client.id,
+        api_client.patch("/me", json={"notifyNewPrices": False}, user=client),
+        api_client.patch("/me", json={"notifyNewPrices": True}, user=client),
+    )
+
+    assert (await api_client.get_json("/me", user=client))["notifyNewPrices"] is True

@@ -1,6 +1,9 @@
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 
 import httpx
+
+RESPONSE_TIMEOUT_SECONDS = 60
 
 
 @dataclass(frozen=True)
@@ -20,6 +23,15 @@ class ApiClient:
     def for_app(cls, app):
         transport = httpx.ASGITransport(app)
         return cls(httpx.AsyncClient(transport=transport, base_url="http://localhost"))
+
+    @classmethod
+    @asynccontextmanager
+    async def connect(cls, address):
+        """Yield a client for the real server at `host:port`."""
+        async with httpx.AsyncClient(
+            base_url=f"http://{address}", timeout=RESPONSE_TIMEOUT_SECONDS, trust_env=False
+        ) as http_client:
+            yield cls(http_client)
 
     async def request(self, method, path, *, user=None, headers=None, **options):
         all_headers = dict(headers or {})

@@ -185,3 +185,31 @@ async def test_deleted_shop_has_no_name_in_history(
 
     [item] = await api_client.get_items(f"/requests/{material_request.id}/replies", user=client)
     assert item["shop"]["shopName"] is None
+
+
+@pytest.mark.parametrize(
+    "contact", ["+971501234567", "(050) 123-4567", "٠٥٠١٢٣٤٥٦٧", "layla haddad", ADDRESS_TEXT]
+)
+async def test_no_row_holds_a_contact_typed_into_public_text(factory, session, client, contact):
+    text = f"Urgent, {contact}"
+    items = [{"name": text, "qty": 1, "unit": "bag"}]
+    job = await factory.create_job(client, title=text, district=text)
+    request = await factory.create_request(client, items=items, district=text)
+    await factory.hire_quote(job, await factory.create_quote(job))
+    await factory.create_reply(request)
+
+    await factory.delete_account(client)
+
+    assert await list_stored_values(session, [contact]) == []
+
+
+async def test_history_keeps_the_title_around_a_contact(api_client, factory, pro):
+    client = await factory.create_client(displayName="Ali")
+    job = await factory.create_job(client, title="Realign 2 doors, Ali 050 123 4567")
+    await factory.create_quote(job, pro)
+
+    await factory.delete_account(client)
+
+    expected = "Realign 2 doors, … …"
+    assert (await api_client.get_json(f"/feed/{job.id}", user=pro))["title"] == expected
+    assert await api_client.get_item_values("/notifications", "subject", user=pro) == [expected]
