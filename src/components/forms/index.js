@@ -4,6 +4,7 @@ export * from './DateField';
 export * from './EditFormScreen';
 export * from './FieldFrame';
 export * from './FormScreen';
+export * from './NoteField';
 export * from './PermissionHint';
 export * from './StepperField';
 export * from './TextField';

@@ -6,5 +6,6 @@ export * from './PostAddress';
 export * from './PostButton';
 export * from './PostMenuButton';
 export * from './PostNote';
+export * from './PostOptions';
 export * from './PostPhotos';
 export * from './PublishScreen';

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Card, DetailScreen, Section} from '~components/common';
-import {AmountField, TextField} from '~components/forms';
+import {AmountField, NoteField} from '~components/forms';
 import {EarningsBanner, OfferFormScreen} from '~components/offers';
-import {MAX_NOTE_LENGTH} from '~config/limits';
 import {useDraftForm} from '~hooks/useDraftForm';
 import {useDraftSubmit} from '~hooks/useDraftSubmit';
 import {useInboxRequest} from '~hooks/usePostQueries';
@@ -66,15 +65,7 @@ const ReplyForm = ({request}) => {
       </Card>
       <Card>
         <DeliveryTimeField neededBy={request.neededBy} />
-        <TextField
-          isPublic
-          multiline
-          name="note"
-          label={t('offers.note')}
-          note={t('common.optional')}
-          placeholder={t('reply.notePlaceholder')}
-          maxLength={MAX_NOTE_LENGTH}
-        />
+        <NoteField name="note" label={t('offers.note')} placeholder={t('reply.notePlaceholder')} />
       </Card>
       <Section title={t('inbox.requestTitle')}>
         <Card>

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Banner, Card, IconLabel, Section} from '~components/common';
-import {ChoiceField, TextField, TileGridField} from '~components/forms';
+import {ChoiceField, NoteField, TextField, TileGridField} from '~components/forms';
 import {AddressFields} from '~components/location';
 import {PhotosField, VoiceField} from '~components/media';
 import {TRADE_ICONS} from '~config/catalog';
@@ -58,12 +58,9 @@ export const JobFields = () => {
           />
           <PhotosField label={t('media.photos')} maxCount={MAX_PHOTO_COUNT} />
           <VoiceField />
-          <TextField
-            isPublic
-            multiline
+          <NoteField
             name="description"
             label={t('jobForm.description')}
-            note={t('common.optional')}
             placeholder={t('jobForm.descriptionPlaceholder')}
             maxLength={MAX_DESCRIPTION_LENGTH}
           />

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Banner, Confirmation, Divider, MenuRow, Sheet, SheetTitle} from '~components/common';
+import {Confirmation, Sheet} from '~components/common';
+import {PostOptions} from '~components/posts';
 import {useCancelJobMutation, useCompleteJobMutation} from '~services/jobsApi';
 import {usePostAgain} from '../usePostAgain';
 import {ReviewForm} from './ReviewForm';
@@ -15,21 +16,17 @@ const JobMenu = ({job, onOpen, onClose}) => {
   };
 
   return (
-    <>
-      <SheetTitle>{t('job.options')}</SheetTitle>
-      {job.quoteCount === 0 ? (
-        <MenuRow icon="pencil-outline" label={t('job.edit')} onPress={openEditForm} />
-      ) : (
-        <Banner tone="muted" icon="pencil-off-outline" message={t('errors.job_has_quotes')} />
-      )}
-      <Divider />
-      <MenuRow
-        isDestructive
-        icon="close"
-        label={t('job.cancel')}
-        onPress={() => onOpen('cancel')}
-      />
-    </>
+    <PostOptions
+      offerCount={job.quoteCount}
+      texts={{
+        title: t('job.options'),
+        editLabel: t('job.edit'),
+        notEditableMessage: t('errors.job_has_quotes'),
+        endLabel: t('job.cancel'),
+      }}
+      onEdit={openEditForm}
+      onEnd={() => onOpen('cancel')}
+    />
   );
 };
 

@@ -12,8 +12,7 @@ import {
   Text,
   Touchable,
 } from '~components/common';
-import {FieldFrame, TextField, useField} from '~components/forms';
-import {MAX_NOTE_LENGTH} from '~config/limits';
+import {FieldFrame, NoteField, useField} from '~components/forms';
 import {useDraftForm} from '~hooks/useDraftForm';
 import {useFormSubmit} from '~hooks/useFormSubmit';
 import {showToast} from '~redux/toastSlice';
@@ -69,14 +68,10 @@ export const ReviewForm = ({jobId, onClose}) => {
       <SheetTitle>{t('review.title')}</SheetTitle>
       <Text color="textSecondary">{t('review.message')}</Text>
       <StarsField />
-      <TextField
-        isPublic
-        multiline
+      <NoteField
         name="comment"
         label={t('review.comment')}
-        note={t('common.optional')}
         placeholder={t('review.commentPlaceholder')}
-        maxLength={MAX_NOTE_LENGTH}
       />
       <ErrorBanner error={error} />
       <Button label={t('review.send')} isBusy={isSubmitting} onPress={submitForm} />

@@ -1,15 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Banner,
-  Confirmation,
-  Divider,
-  IconButton,
-  MenuRow,
-  Sheet,
-  SheetTitle,
-} from '~components/common';
+import {Confirmation, IconButton, Sheet} from '~components/common';
+import {PostOptions} from '~components/posts';
 import {useCloseRequestMutation} from '~services/requestsApi';
 
 /** The header button and sheet that edit or close a request. */
@@ -26,21 +19,17 @@ export const RequestMenu = ({request}) => {
   };
 
   const menu = (
-    <>
-      <SheetTitle>{t('request.options')}</SheetTitle>
-      {request.replyCount === 0 ? (
-        <MenuRow icon="pencil-outline" label={t('request.edit')} onPress={openEditForm} />
-      ) : (
-        <Banner tone="muted" icon="pencil-off-outline" message={t('errors.request_has_replies')} />
-      )}
-      <Divider />
-      <MenuRow
-        isDestructive
-        icon="close"
-        label={t('request.close')}
-        onPress={() => setSheetName('close')}
-      />
-    </>
+    <PostOptions
+      offerCount={request.replyCount}
+      texts={{
+        title: t('request.options'),
+        editLabel: t('request.edit'),
+        notEditableMessage: t('errors.request_has_replies'),
+        endLabel: t('request.close'),
+      }}
+      onEdit={openEditForm}
+      onEnd={() => setSheetName('close')}
+    />
   );
 
   const closeConfirmation = (

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {Card, Divider} from '~components/common';
-import {AmountField, ChoiceField, DateField, StepperField, TextField} from '~components/forms';
+import {AmountField, ChoiceField, DateField, StepperField, NoteField} from '~components/forms';
 import {VoiceField} from '~components/media';
 import {EarningsBanner} from '~components/offers';
-import {DAYS_RANGE, MAX_NOTE_LENGTH} from '~config/limits';
+import {DAYS_RANGE} from '~config/limits';
 import {formatBudget} from '~translations';
 
 export const QuoteFields = ({job}) => {
@@ -40,15 +40,7 @@ export const QuoteFields = ({job}) => {
       </Card>
       <Card>
         <VoiceField />
-        <TextField
-          isPublic
-          multiline
-          name="note"
-          label={t('offers.note')}
-          note={t('common.optional')}
-          placeholder={t('quote.notePlaceholder')}
-          maxLength={MAX_NOTE_LENGTH}
-        />
+        <NoteField name="note" label={t('offers.note')} placeholder={t('quote.notePlaceholder')} />
       </Card>
     </>
   );
