@@ -50,14 +50,14 @@ const StarsField = () => {
 };
 
 /** Sheet content. Closing the sheet keeps what was entered. */
-export const ReviewForm = ({jobId, onClose}) => {
+export const ReviewForm = ({job, onClose}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const [createReview] = useCreateReviewMutation();
-  const draft = useDraftForm(`review:${jobId}`, () => ({stars: 0, comment: ''}));
+  const draft = useDraftForm(`review:${job.id}`, () => ({stars: 0, comment: ''}));
 
   const sendReview = async ({stars, comment}) => {
-    await createReview({jobId, stars, comment: trimToNull(comment)}).unwrap();
+    await createReview({jobId: job.id, stars, comment: trimToNull(comment)}).unwrap();
     draft.discardDraft();
     dispatch(showToast({title: t('review.sent')}));
   };
