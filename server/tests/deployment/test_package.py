@@ -1,5 +1,6 @@
 """Installs the server into a new virtual environment, as docs/deployment.md does."""
 
+import os
 import subprocess
 import sys
 import venv
@@ -13,7 +14,7 @@ from tests.support.server_process import run_server_process
 
 pytestmark = pytest.mark.package_index
 
-INSTALL_ARGUMENTS = "install --quiet --no-compile --retries 0 --constraint requirements.txt ."
+INSTALL_ARGUMENTS = "install --quiet --no-compile --constraint requirements.txt ."
 
 
 @pytest.fixture(scope="module")
@@ -21,7 +22,13 @@ def environment_directory(tmp_path_factory):
     directory = tmp_path_factory.mktemp("venv")
     venv.create(directory, symlinks=True)
     pip_command = [sys.executable, "-m", "pip", "--python", directory / "bin/python"]
-    subprocess.run([*pip_command, *INSTALL_ARGUMENTS.split()], cwd=SERVER_DIRECTORY, check=True)
+    subprocess.run(
+        [*pip_command, *INSTALL_ARGUMENTS.split()],
+        cwd=SERVER_DIRECTORY,
+        # With retries, an unreachable package index delays every package by several seconds.
+        env=os.environ | {"PIP_RETRIES": "0"},
+        check=True,
+    )
     return directory
 
 

@@ -8,7 +8,6 @@ from hypothesis.stateful import (
     RuleBasedStateMachine,
     initialize,
     invariant,
-    precondition,
     rule,
     run_state_machine_as_test,
 )
@@ -19,9 +18,10 @@ from tests.support.bodies import build_quote_body
 
 PRO_COUNT = 3
 PRO_INDEXES = strategies.integers(0, PRO_COUNT - 1)
+QUOTE_INDEXES = strategies.integers(0, 9)
 HYPOTHESIS_SETTINGS = hypothesis.settings(
-    max_examples=8,
-    stateful_step_count=20,
+    max_examples=15,
+    stateful_step_count=8,
     database=None,
     deadline=None,
     suppress_health_check=list(hypothesis.HealthCheck),
@@ -46,7 +46,8 @@ class JobStateMachine(RuleBasedStateMachine):
         assert response.status_code in ({200, 201} if is_allowed else {404, 409}), response.text
         return response.json()
 
-    def create_job(self):
+    @initialize(is_hired=strategies.booleans())
+    def post_job(self, is_hired):
         self.job = self.run_coroutine(self.factory.create_job())
         self.status = "open"
         self.hired_pro = None
@@ -54,15 +55,10 @@ class JobStateMachine(RuleBasedStateMachine):
         # `(pro, quote id)` of every quote, the replaced and withdrawn ones included.
         self.quote_history = []
         self.send_quote(pro_index=0)
-
-    @initialize()
-    def post_first_job(self):
-        self.create_job()
-
-    @precondition(lambda self: self.status not in ("open", "hired"))
-    @rule()
-    def post_next_job(self):
-        self.create_job()
+        self.send_quote(pro_index=1)
+        # Short sequences rarely reach a hire, so some start with one.
+        if is_hired:
+            self.hire_quote(quote_index=0)
 
     @rule(pro_index=PRO_INDEXES)
     def send_quote(self, pro_index):
@@ -77,17 +73,17 @@ class JobStateMachine(RuleBasedStateMachine):
     def is_quote_sent(self, quote_id):
         return self.status == "open" and quote_id in self.active_quote_ids_by_pro.values()
 
-    @rule(data=strategies.data())
-    def withdraw_quote(self, data):
-        pro, quote_id = data.draw(strategies.sampled_from(self.quote_history))
+    @rule(quote_index=QUOTE_INDEXES)
+    def withdraw_quote(self, quote_index):
+        pro, quote_id = self.quote_history[quote_index % len(self.quote_history)]
         is_allowed = self.is_quote_sent(quote_id)
         self.post_action(f"/quotes/{quote_id}/withdraw", pro, is_allowed=is_allowed)
         if is_allowed:
             del self.active_quote_ids_by_pro[pro]
 
-    @rule(data=strategies.data())
-    def hire_quote(self, data):
-        pro, quote_id = data.draw(strategies.sampled_from(self.quote_history))
+    @rule(quote_index=QUOTE_INDEXES)
+    def hire_quote(self, quote_index):
+        pro, quote_id = self.quote_history[quote_index % len(self.quote_history)]
         is_allowed = self.is_quote_sent(quote_id)
         body = {"quoteId": quote_id}
         self.post_action(f"/jobs/{self.job.id}/hire", self.job.owner, body, is_allowed=is_allowed)
@@ -102,8 +98,6 @@ class JobStateMachine(RuleBasedStateMachine):
         if is_allowed:
             self.status = "completed"
 
-    # Without the preconditions, most jobs would end before any other rule has run.
-    @precondition(lambda self: len(self.quote_history) > 1 or self.hired_pro)
     @rule()
     def cancel_job(self):
         is_allowed = self.status in ("open", "hired")
@@ -111,7 +105,6 @@ class JobStateMachine(RuleBasedStateMachine):
         if is_allowed:
             self.status = "cancelled"
 
-    @precondition(lambda self: len(self.quote_history) > 1)
     @rule()
     def expire_job(self):
         self.run_coroutine(self.factory.expire_job(self.job))
