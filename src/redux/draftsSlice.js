@@ -36,6 +36,12 @@ export const draftsSlice = createSlice({
 export const {saveDraft, removeDraft} = draftsSlice.actions;
 export const {selectDraft, selectHasDraft, selectDraftOwnerId} = draftsSlice.selectors;
 
+/** Stores the drafts now. redux-persist writes on a timer, which Android pauses in the background. */
+export const flushDrafts =
+  () =>
+  (_dispatch, _getState, {flushStorage}) =>
+    flushStorage();
+
 /** Deletes each draft file that no draft references. */
 export const deleteUnusedDraftFiles =
   () =>

@@ -1,5 +1,5 @@
 import {nanoid} from '@reduxjs/toolkit';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {MAX_VOICE_DURATION_SECONDS} from '~config/limits';
@@ -7,6 +7,7 @@ import {usePlatform} from '~context/PlatformContext';
 import {useAppStateListener} from '~hooks/useAppStateListener';
 import {useAsyncAction} from '~hooks/useAsyncAction';
 import {usePermission} from '~hooks/usePermission';
+import {flushDrafts} from '~redux/draftsSlice';
 import {stopPlayback} from '~redux/mediaSlice';
 import {assignErrorCode} from '~utils/AppError';
 
@@ -20,6 +21,7 @@ export const useVoiceRecording = onRecorded => {
   const {isDenied, requestPermission} = usePermission('microphone');
   const [isRecording, setIsRecording] = useState(false);
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
+  const isMountedRef = useRef(false);
 
   const trackProgress = ({elapsedMs, level}) =>
     setProgress(({levels}) => ({
@@ -30,10 +32,15 @@ export const useVoiceRecording = onRecorded => {
   const startRecording = async () => {
     // On iOS a mounted player holds the audio session in playback mode.
     dispatch(stopPlayback());
-    if (await requestPermission()) {
-      setProgress(INITIAL_PROGRESS);
-      await voiceRecorder.startRecording(trackProgress);
+    if (!(await requestPermission())) {
+      return;
+    }
+    setProgress(INITIAL_PROGRESS);
+    await voiceRecorder.startRecording(trackProgress);
+    if (isMountedRef.current) {
       setIsRecording(true);
+    } else {
+      await voiceRecorder.stopRecording();
     }
   };
 
@@ -43,6 +50,7 @@ export const useVoiceRecording = onRecorded => {
     const fileName = `${nanoid()}.m4a`;
     await draftFiles.saveFile(uri, fileName);
     onRecorded({fileName, durationSeconds: Math.max(Math.round(durationSeconds), 1)});
+    await dispatch(flushDrafts());
   };
 
   const {runAction, error} = useAsyncAction(step => assignErrorCode(step(), 'recording_failed'));
@@ -65,7 +73,13 @@ export const useVoiceRecording = onRecorded => {
   }, [hasReachedLimit]);
 
   // Releases the microphone on unmount.
-  useEffect(() => () => stopFromEffect(), []);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+      stopFromEffect();
+    };
+  }, []);
 
   return {
     isDenied,
