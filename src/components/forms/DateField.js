@@ -1,11 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {useSelector, useStore} from 'react-redux';
-import {ChipGroup, Sheet, SheetTitle} from '~components/common';
+import {ChipGroup} from '~components/common';
 import {usePlatform} from '~context/PlatformContext';
 import {selectToday} from '~redux/marketSlice';
 import {formatDate} from '~translations';
 import {addDays} from '~utils/calendarDates';
+import {CalendarSheet} from './CalendarSheet';
 import {FieldFrame} from './FieldFrame';
 import {useField} from './useField';
 
@@ -51,6 +53,7 @@ export const DateField = ({name, label, isOptional = false}) => {
 
   const selectOption = option => {
     if (option === 'other') {
+      Keyboard.dismiss();
       setIsCalendarOpen(true);
     } else if (isOptional && option === selectedOption) {
       onChange(null);
@@ -66,15 +69,13 @@ export const DateField = ({name, label, isOptional = false}) => {
     onChange(date);
   };
 
-  const calendar = (
-    <Calendar
-      value={value && value > today ? value : today}
-      minimumDate={today}
-      language={i18n.language}
-      onSelect={selectDate}
-      onDismiss={closeCalendar}
-    />
-  );
+  const calendarProps = {
+    value: value && value > today ? value : today,
+    minimumDate: today,
+    language: i18n.language,
+    onSelect: selectDate,
+    onDismiss: closeCalendar,
+  };
 
   return (
     <FieldFrame
@@ -84,12 +85,9 @@ export const DateField = ({name, label, isOptional = false}) => {
       errorMessage={errorMessage}>
       <ChipGroup label={label} options={options} value={selectedOption} onChange={selectOption} />
       {presentation === 'dialog' ? (
-        isCalendarOpen && calendar
+        isCalendarOpen && <Calendar {...calendarProps} />
       ) : (
-        <Sheet isVisible={isCalendarOpen} onClose={closeCalendar}>
-          <SheetTitle>{label}</SheetTitle>
-          {calendar}
-        </Sheet>
+        <CalendarSheet isVisible={isCalendarOpen} title={label} {...calendarProps} />
       )}
     </FieldFrame>
   );
