@@ -52,6 +52,7 @@ export const createFakePlatform = (overrides = {}) => {
     voiceRecorder: createFakeVoiceRecorder(),
     AudioPlayer: FakeAudioPlayer,
     AuthenticatedImage: FakeAuthenticatedImage,
+    clearImageCache: async () => {},
     MapView: FakeMapView,
     location: createFakeLocation(),
     datePicker: {presentation: 'inline', Calendar: FakeCalendar},

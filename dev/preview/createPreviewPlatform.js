@@ -15,6 +15,7 @@ import {permissions} from './adapters/permissions';
 import {photoPicker} from './adapters/photoPicker';
 import {createPreviewSocketClient} from './adapters/socketClient';
 import {storage} from './adapters/storage';
+import {clearImageCache} from './adapters/useLocalMediaUri';
 import {createVoiceRecorder} from './adapters/voiceRecorder';
 import {API_URL} from './apiUrl';
 import {getDeviceState} from './deviceState';
@@ -37,6 +38,7 @@ export const createPreviewPlatform = async () => {
     voiceRecorder: createVoiceRecorder(),
     AudioPlayer,
     AuthenticatedImage,
+    clearImageCache,
     MapView: getDeviceState('hasMapsKey') ? MapView : null,
     location,
     datePicker: {presentation: 'inline', Calendar},

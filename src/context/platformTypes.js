@@ -16,6 +16,7 @@
  * @property {VoiceRecorder} voiceRecorder
  * @property {import('react').ComponentType<AudioPlayerProps>} AudioPlayer
  * @property {import('react').ComponentType<AuthenticatedImageProps>} AuthenticatedImage
+ * @property {() => Promise<void>} clearImageCache Deletes the stored copies of downloaded images.
  * @property {import('react').ComponentType<MapViewProps> | null} MapView Null without a Maps key.
  * @property {{getCurrentPosition: () => Promise<Coordinates>}} location Rejects without a fix.
  * @property {DatePicker} datePicker

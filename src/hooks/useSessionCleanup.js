@@ -10,7 +10,7 @@ import {selectToken} from '~redux/sessionSlice';
  */
 export const useSessionCleanup = () => {
   const dispatch = useDispatch();
-  const {pushService} = usePlatform();
+  const {clearImageCache, pushService} = usePlatform();
   const token = useSelector(selectToken);
   const draftOwnerId = useSelector(selectDraftOwnerId);
 
@@ -21,6 +21,7 @@ export const useSessionCleanup = () => {
   useEffect(() => {
     if (!token) {
       pushService.unregister();
+      clearImageCache();
     }
-  }, [pushService, token]);
+  }, [clearImageCache, pushService, token]);
 };

@@ -4,6 +4,7 @@ import {AudioPlayer} from './AudioPlayer';
 import {AuthenticatedImage} from './AuthenticatedImage';
 import {getApiUrl, hasMapsKey} from './buildConfig';
 import {CameraView} from './CameraView';
+import {clearImageCache} from './clearImageCache';
 import {createConnectivity} from './connectivity';
 import {createDatePicker} from './datePicker';
 import {draftFiles} from './draftFiles';
@@ -38,6 +39,7 @@ export const createNativePlatform = () => {
     voiceRecorder: createVoiceRecorder(),
     AudioPlayer,
     AuthenticatedImage,
+    clearImageCache,
     // The Google Maps SDK crashes the process when a map mounts without a key.
     MapView: hasMapsKey() ? MapView : null,
     location,

@@ -4,6 +4,8 @@ import {httpAdapter} from './httpAdapter';
 
 const objectUrlCache = new Map();
 
+export const clearImageCache = async () => objectUrlCache.clear();
+
 const getCachedUri = uri => (uri.startsWith('http') ? objectUrlCache.get(uri) : uri);
 
 const downloadMedia = async (uri, headers) => {
