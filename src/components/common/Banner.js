@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {useColors} from '~context/ThemeContext';
+import {useAnnouncement} from '~hooks/useAnnouncement';
 import {radii, sizes, spacing, tones} from '~theme';
 import {formatError} from '~translations';
 import {Icon} from './Icon';
@@ -32,10 +33,14 @@ export const NoCommissionBanner = ({message}) => (
   <Banner tone="success" icon="hand-heart-outline" message={message} />
 );
 
-export const ErrorBanner = ({error}) =>
-  error && (
-    <Banner role="alert" tone="danger" icon="alert-circle-outline" message={formatError(error)} />
+export const ErrorBanner = ({error}) => {
+  const message = error && formatError(error);
+  useAnnouncement(message);
+
+  return (
+    message && <Banner role="alert" tone="danger" icon="alert-circle-outline" message={message} />
   );
+};
 
 const styles = StyleSheet.create({
   banner: {

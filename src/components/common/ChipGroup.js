@@ -6,11 +6,12 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 /**
- * A single choice among a few options.
+ * A single choice among a few options. A group that shares a row needs `isInline`: unlike CSS, Yoga
+ * gives a container with `flexGrow` children the whole available width.
  *
  * @param {{options: {value: unknown, label: string, icon?: string}[]}} props
  */
-export const ChipGroup = ({label, options, value, onChange, isDense = false}) => {
+export const ChipGroup = ({label, options, value, onChange, isDense = false, isInline = false}) => {
   const styles = useStyles();
 
   return (
@@ -25,7 +26,12 @@ export const ChipGroup = ({label, options, value, onChange, isDense = false}) =>
             aria-checked={isSelected}
             aria-label={option.label}
             onPress={() => onChange(option.value)}
-            style={[styles.chip, isDense && styles.denseChip, isSelected && styles.selectedChip]}>
+            style={[
+              styles.chip,
+              !isInline && styles.growingChip,
+              isDense && styles.denseChip,
+              isSelected && styles.selectedChip,
+            ]}>
             {option.icon && <Icon name={option.icon} color={color} />}
             <Text variant={isDense ? 'caption' : 'label'} weight="medium" color={color}>
               {option.label}
@@ -43,11 +49,11 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.surfaceTint,
     borderRadius: radii.control,
     flexDirection: 'row',
-    flexGrow: 1,
     gap: spacing.xs,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
   },
+  growingChip: {flexGrow: 1},
   denseChip: {paddingHorizontal: spacing.xs},
   selectedChip: {backgroundColor: colors.primary},
 }));

@@ -9,7 +9,7 @@ export const FullScreenModal = ({onClose, children}) => (
     navigationBarTranslucent
     animationType="fade"
     onRequestClose={onClose}>
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.root}>
       {/* A field in the modal must not scroll the screen under it. */}
       <ScrollToViewContext value={null}>{children}</ScrollToViewContext>
     </GestureHandlerRootView>

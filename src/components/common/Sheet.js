@@ -49,7 +49,10 @@ export const Sheet = ({isVisible, onClose, children}) => {
       animationType="fade"
       visible={isVisible}
       onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={styles.container}>
         <Pressable
           role="button"
           aria-label={t('common.close')}

@@ -1,7 +1,8 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {ChipGroup, Column, Row, Text, Touchable} from '~components/common';
+import {useAnnouncement} from '~hooks/useAnnouncement';
 import {ComparisonTable} from './ComparisonTable';
 import {useColumnOrder} from './useColumnOrder';
 
@@ -16,11 +17,7 @@ export const Comparison = ({title, offers, sortOptions, ...tableProps}) => {
   const {sortKey, orderedOffers, newOfferCount, sortColumns} = useColumnOrder(offers, sortOptions);
   const announcement = newOfferCount > 0 && t('comparison.newOffers', {count: newOfferCount});
 
-  useEffect(() => {
-    if (announcement) {
-      AccessibilityInfo.announceForAccessibility(announcement);
-    }
-  }, [announcement]);
+  useAnnouncement(announcement);
 
   const sortTable = newSortKey => {
     sortColumns(newSortKey);
@@ -57,6 +54,7 @@ export const Comparison = ({title, offers, sortOptions, ...tableProps}) => {
           )}
         </Column>
         <ChipGroup
+          isInline
           label={t('comparison.sortBy')}
           options={chipOptions}
           value={sortKey}

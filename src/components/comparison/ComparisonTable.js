@@ -90,6 +90,8 @@ export const ComparisonTable = ({
     return (
       <View
         key={offer.providerId}
+        // Screen readers read the cells of a flattened column in row order.
+        collapsable={false}
         role="group"
         aria-label={t('comparison.offerFrom', {name})}
         style={{width: columnWidth}}>

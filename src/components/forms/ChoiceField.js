@@ -9,7 +9,15 @@ export const ChoiceField = ({name, label, options, isOptional = false, isInline 
   const selectOption = optionValue =>
     onChange(isOptional && optionValue === value ? null : optionValue);
 
-  const chips = <ChipGroup label={label} options={options} value={value} onChange={selectOption} />;
+  const chips = (
+    <ChipGroup
+      isInline={isInline}
+      label={label}
+      options={options}
+      value={value}
+      onChange={selectOption}
+    />
+  );
 
   if (!isInline) {
     return <FieldFrame label={label}>{chips}</FieldFrame>;

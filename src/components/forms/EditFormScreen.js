@@ -2,6 +2,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {Confirmation, Sheet} from '~components/common';
 import {useFormSubmit} from '~hooks/useFormSubmit';
@@ -16,9 +17,14 @@ const UnsavedChangesGuard = ({isSavedRef}) => {
   const [blockedAction, setBlockedAction] = useState(null);
   const keepEditing = () => setBlockedAction(null);
 
-  usePreventRemove(isDirty, ({data: {action}}) =>
-    isSavedRef.current ? navigation.dispatch(action) : setBlockedAction(action),
-  );
+  usePreventRemove(isDirty, ({data: {action}}) => {
+    if (isSavedRef.current) {
+      navigation.dispatch(action);
+    } else {
+      Keyboard.dismiss();
+      setBlockedAction(action);
+    }
+  });
 
   const discardChanges = () => {
     setBlockedAction(null);

@@ -1,6 +1,15 @@
 import {StyleSheet} from 'react-native';
 import {Column, IconLabel, Row, Text} from '~components/common';
+import {useAnnouncement} from '~hooks/useAnnouncement';
 import {spacing} from '~theme';
+
+const FieldError = ({message}) => {
+  useAnnouncement(message);
+
+  return (
+    <IconLabel accessible role="alert" icon="alert-circle-outline" color="danger" label={message} />
+  );
+};
 
 /** The label above a control, and its error below. `note` stands at the end of the label's line. */
 export const FieldFrame = ({ref, label, note, errorMessage, style, children}) => (
@@ -18,16 +27,7 @@ export const FieldFrame = ({ref, label, note, errorMessage, style, children}) =>
       </Row>
     )}
     {children}
-    {errorMessage && (
-      <IconLabel
-        accessible
-        role="alert"
-        aria-live="polite"
-        icon="alert-circle-outline"
-        color="danger"
-        label={errorMessage}
-      />
-    )}
+    {errorMessage && <FieldError message={errorMessage} />}
   </Column>
 );
 

@@ -46,8 +46,9 @@ export const FormScreen = ({
       <Screen footer={footer} {...screenProps}>
         <ScrollBody>
           <OfflineBanner />
-          {/* A change made during the submission would not be sent, so the fields ignore touches. */}
-          <Column gap="md" style={isSubmitting && styles.locked}>
+          {/* A change made during the submission would not be sent, so the fields ignore touches.
+              A collapsable view would reattach them when that style changes, which drops the focus. */}
+          <Column collapsable={false} gap="md" style={isSubmitting && styles.locked}>
             {draft?.isRestored && (
               <Banner
                 icon="file-restore-outline"

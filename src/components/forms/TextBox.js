@@ -41,11 +41,14 @@ export const TextBox = ({
   const {fontSize, weight} = textVariants[variant];
   // Unlike `Text`, `TextInput` does not mirror its alignment.
   const startSide = getLanguageDirection() === 'rtl' ? 'right' : 'left';
+  const textDirection = detectDirection(visibleText);
   const textStyle = {
     fontFamily: fontFamilies[hasArabicScript(visibleText) ? 'arabic' : 'latin'][weight],
     fontSize,
     textAlign: isCentered ? 'center' : startSide,
-    writingDirection: detectDirection(visibleText),
+    writingDirection: textDirection,
+    // Android ignores `writingDirection`, and orders text without letters by the layout direction.
+    direction: textDirection,
   };
 
   return (

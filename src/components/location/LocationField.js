@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Button, Column, IconLabel, Row} from '~components/common';
 import {FieldFrame, useField} from '~components/forms';
@@ -20,7 +21,10 @@ export const LocationField = ({label}) => {
     validate: location => (location ? undefined : t('validation.locationRequired')),
   });
 
-  const openPicker = () => setIsPickerOpen(true);
+  const openPicker = () => {
+    Keyboard.dismiss();
+    setIsPickerOpen(true);
+  };
   const closePicker = () => setIsPickerOpen(false);
 
   const confirmLocation = location => {

@@ -54,6 +54,7 @@ export const NearbyPostCard = ({
           />
           {post.photoCount > 0 && (
             <IconLabel
+              collapsable={false}
               role="img"
               aria-label={i18n.t('media.photoCount', {count: post.photoCount})}
               icon="image-outline"

@@ -1,5 +1,6 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {useSelector} from 'react-redux';
 import {Banner, Card} from '~components/common';
 import {FormScreen, TextField} from '~components/forms';
@@ -24,6 +25,8 @@ export const PhoneScreen = ({navigation}) => {
       form.setError('phone', {message: t('validation.phone')}, {shouldFocus: true});
       return;
     }
+    // The next screen avoids only a keyboard that opens after it has mounted.
+    Keyboard.dismiss();
     await requestCode(phone).unwrap();
     navigation.navigate('Code', {phone});
   };

@@ -32,6 +32,7 @@ export const RoleChoiceScreen = ({navigation, form}) => {
             <Row>
               <Column isFlexible>
                 <FeatureRow
+                  accessible={false}
                   icon={icon}
                   title={t(`roles.${role}.choice`)}
                   message={t(`roles.${role}.description`)}

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {OtpInput} from 'react-native-otp-entry';
 import {createStyles, useColors} from '~context/ThemeContext';
-import {fontFamilies, radii, sizes, spacing, textVariants} from '~theme';
+import {fontFamilies, MAX_FONT_SCALE, radii, sizes, spacing, textVariants} from '~theme';
 import {getLanguageDirection} from '~translations';
 import {extractDigits} from '~utils/text';
 
@@ -17,6 +17,8 @@ export const CodeInput = ({inputRef, onChange, onFilled}) => {
     // The library would reject Arabic digits, and truncate a pasted "123 456" before parsing it.
     maxLength: undefined,
     onChangeText: text => inputRef.current.setValue(extractDigits(text)),
+    caretHidden: true,
+    style: styles.input,
   };
 
   return (
@@ -28,6 +30,7 @@ export const CodeInput = ({inputRef, onChange, onFilled}) => {
       onTextChange={onChange}
       onFilled={onFilled}
       textInputProps={textInputProps}
+      textProps={{maxFontSizeMultiplier: MAX_FONT_SCALE}}
       theme={{
         // The cells run left to right in every language.
         containerStyle: [styles.cells, getLanguageDirection() === 'rtl' && styles.reversedCells],
@@ -40,6 +43,8 @@ export const CodeInput = ({inputRef, onChange, onFilled}) => {
 };
 
 const useStyles = createStyles(colors => ({
+  // TalkBack skips a view with an opacity of 0, which is the library's value on Android.
+  input: {color: 'transparent', opacity: 0.02},
   cells: {gap: spacing.sm},
   reversedCells: {flexDirection: 'row-reverse'},
   cell: {
