@@ -1,5 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
+import {existingPaths} from './fakeFileAccess';
 import {openRequest, renderEntryPoint} from './renderEntryPoint';
 
 // The Jest preset resolves platform-specific files as iOS.
@@ -12,6 +13,14 @@ test('index.js reaches the Welcome screen on Android', async () => {
   renderEntryPoint();
 
   expect(await screen.findByRole('button', {name: 'Sign in with your phone'})).toBeOnTheScreen();
+});
+
+test('a launch without a session deletes the image cache', async () => {
+  existingPaths.add('/app/cache/image_cache');
+
+  renderEntryPoint();
+
+  await waitFor(() => expect(existingPaths).not.toContain('/app/cache/image_cache'));
 });
 
 test('without .env, requests go to the host of the emulator', async () => {
