@@ -13,7 +13,8 @@ const apiServer = {
   name: 'api',
   command: [
     'dev/server-python -m dev.prepare_database --reset',
-    `dev/server-python -m uvicorn dev.main:app --port ${API_PORT} --log-level warning`,
+    // The dev entry point logs each sign-in code at the INFO level.
+    `dev/server-python -m uvicorn dev.main:app --port ${API_PORT} 2>&1 | grep --line-buffered -v ^INFO >&2`,
   ].join(' && '),
   url: `${API_URL}/health`,
   env: {
@@ -27,17 +28,18 @@ const apiServer = {
 
 const previewServer = {
   name: 'preview',
-  command: `npx vite build dev/preview && npx vite preview dev/preview --port ${PREVIEW_PORT}`,
+  command: `npx vite build dev/preview --logLevel error && npx vite preview dev/preview --port ${PREVIEW_PORT}`,
   url: PREVIEW_URL,
   env: {VITE_API_URL: API_URL},
   timeout: 180_000,
 };
 
 export default defineConfig({
-  testDir: 'e2e',
+  testDir: 'e2e/journeys',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
+  workers: 2,
   reporter: 'list',
   timeout: 90_000,
   expect: {timeout: 15_000},

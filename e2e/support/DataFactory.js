@@ -45,6 +45,11 @@ export class DataFactory {
     return this.#saveProfile(session, {role: 'shop', displayName, shop}, distanceKm);
   }
 
+  async createWorkPhoto(pro) {
+    const data = {mediaKey: await this.#api.uploadMedia(pro, 'shower-fitted.jpg')};
+    return this.#api.fetchJson('POST', '/me/work-photos', {user: pro, data});
+  }
+
   createJob(client, overrides) {
     const data = {
       trade: 'plumbing',
@@ -67,6 +72,24 @@ export class DataFactory {
   hireQuote(client, quote) {
     const data = {quoteId: quote.id};
     return this.#api.fetchJson('POST', `/jobs/${quote.jobId}/hire`, {user: client, data});
+  }
+
+  cancelJob(client, job) {
+    return this.#api.fetchJson('POST', `/jobs/${job.id}/cancel`, {user: client});
+  }
+
+  /** Creates a client's job with one pro's quote. */
+  async createQuotedJob() {
+    const client = await this.createClient();
+    const pro = await this.createPro();
+    const job = await this.createJob(client);
+    return {client, pro, job, quote: await this.createQuote(pro, job)};
+  }
+
+  async createHiredJob() {
+    const records = await this.createQuotedJob();
+    await this.hireQuote(records.client, records.quote);
+    return records;
   }
 
   createMaterialRequest(requester, overrides) {

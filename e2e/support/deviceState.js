@@ -22,3 +22,6 @@ export const getOpenedLinks = page =>
     key => JSON.parse(localStorage.getItem(key)) ?? [],
     getDeviceStateKey('openedLinks'),
   );
+
+/** Resolves with everything that the app has written to the phone's storage, as one string. */
+export const readStoredText = page => page.evaluate(() => Object.values(localStorage).join('\n'));

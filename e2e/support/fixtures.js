@@ -3,6 +3,7 @@ import {ApiClient} from './ApiClient';
 import {DataFactory} from './DataFactory';
 import {createDeviceStateEntries} from './deviceState';
 import {PREVIEW_URL} from './environment';
+import {startNetworkLog} from './NetworkLog';
 import {createSessionEntries} from './storedSession';
 
 const recordAppErrors = (context, appErrors) => {
@@ -50,6 +51,7 @@ export const test = baseTest.extend({
       }
 
       const page = await context.newPage();
+      startNetworkLog(page);
       await page.goto('/');
       return page;
     });
