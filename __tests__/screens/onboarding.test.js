@@ -1,0 +1,248 @@
+import {screen} from '@testing-library/react-native';
+
+import {createErrorResponse} from '../../dev/fakes/server/responses';
+import {createFakeLocation, createFakePermissions} from '../../dev/fakes/systemFakes';
+import {advanceTime, createClient, createUser, emitEvent, fillField, getButton, getField, getHeading, listRequestBodies, platform, pressButton, pressControl, queryButton, readStorageText, renderApp, requestCode, restartApp, server} from '../support';
+
+const PHONE = '+971501234567';
+
+describe('phone entry', () => {
+  test('sends a number typed in Arabic digits in E.164 format', async () => {
+    await renderApp();
+
+    await requestCode('٠٥٠ ١٢٣ ٤٥٦٧');
+
+    expect(listRequestBodies('POST /auth/request')).toEqual([{phone: PHONE}]);
+  });
+
+  test('rejects an incomplete number without a request', async () => {
+    await renderApp();
+
+    await requestCode('50123');
+
+    expect(screen.getByRole('alert', {name: 'Enter a complete mobile number.'})).toBeOnTheScreen();
+    expect(server.listRequests('POST /auth/request')).toEqual([]);
+  });
+
+  test('offers "Try again" and stores nothing while the server is unreachable', async () => {
+    server.failRequest('POST /auth/request');
+    await renderApp();
+
+    await requestCode(PHONE);
+
+    expect(getButton('Try again')).toBeEnabled();
+    expect(readStorageText()).not.toContain(PHONE);
+  });
+
+  test('recovers when the first launch could not load the market', async () => {
+    const restoreRoute = server.failRequest('GET /config');
+    await renderApp();
+    await requestCode('050 123 4567');
+    restoreRoute();
+
+    await pressButton('Try again');
+
+    expect(getHeading('Enter your code')).toBeOnTheScreen();
+  });
+});
+
+describe('code entry', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await requestCode(PHONE);
+  });
+
+  test.each(['١٢٣٤٥٦', '۱۲۳۴۵۶', '123 456'])('submits %p as 123456', async text => {
+    await fillField('Six-digit code', text);
+
+    expect(listRequestBodies('POST /auth/verify')).toEqual([{phone: PHONE, code: '123456'}]);
+  });
+
+  test('leads a returning user to the home screen', async () => {
+    createClient({phone: PHONE});
+
+    await fillField('Six-digit code', '123456');
+
+    expect(getHeading('My Jobs')).toBeOnTheScreen();
+  });
+
+  test('clears a wrong code and explains why', async () => {
+    await fillField('Six-digit code', '000000');
+
+    expect(screen.getByText(/That code is not right/)).toBeOnTheScreen();
+    expect(getField('Six-digit code')).toHaveDisplayValue('');
+  });
+
+  test('shows the wait time of a 429 response', async () => {
+    const response = createErrorResponse(429, 'too_many_attempts', {'retry-after': '540'});
+    server.stubResponse('POST /auth/verify', response);
+
+    await fillField('Six-digit code', '000000');
+
+    expect(screen.getByText(/Wait 9 minutes/)).toBeOnTheScreen();
+  });
+
+  test('keeps the code for "Try again" after a network error', async () => {
+    const restoreRoute = server.failRequest('POST /auth/verify');
+    await fillField('Six-digit code', '123456');
+    restoreRoute();
+
+    await pressButton('Try again');
+
+    expect(getHeading('How will you use Hirfa?')).toBeOnTheScreen();
+  });
+
+  test('counts down before it offers a new code', async () => {
+    await advanceTime(10_000);
+
+    expect(screen.getByText('You can ask for a new code in 0:20')).toBeOnTheScreen();
+    expect(queryButton('Send a new code')).toBeNull();
+  });
+
+  test('sends a new code and restarts the countdown', async () => {
+    await advanceTime(30_000);
+
+    await pressButton('Send a new code');
+
+    expect(server.listRequests('POST /auth/request')).toHaveLength(2);
+    expect(screen.getByText('You can ask for a new code in 0:30')).toBeOnTheScreen();
+  });
+});
+
+describe('role setup', () => {
+  const openTradesStep = async () => {
+    await renderApp({user: createUser()});
+    await pressButton('I am a pro');
+    await fillField('Your name or company name', ' Imran Khan ');
+    await pressButton('Continue');
+  };
+
+  test("saves every field of a pro's steps", async () => {
+    await openTradesStep();
+    await pressControl('checkbox', 'Plumbing');
+    await pressControl('checkbox', 'Tiling');
+    await pressButton('Continue');
+    await fillField('Radius (km)', '15');
+    await pressButton('Use my current location');
+    await pressButton('Continue');
+    await fillField('Licence number', 'DED-1001');
+    await pressButton('Gallery');
+
+    await pressButton('Finish');
+
+    const [licencePhotoKey] = server.database.mediaKeys;
+    expect(listRequestBodies('PUT /me/profile')).toEqual([
+      {
+        role: 'pro',
+        displayName: 'Imran Khan',
+        baseLat: platform.location.position.lat,
+        baseLng: platform.location.position.lng,
+        pro: {kind: 'technician', trades: ['plumbing', 'tiling'], radiusKm: 15, licenceNo: 'DED-1001', licencePhotoKey},
+      },
+    ]);
+  });
+
+  test('leads a shop to its inbox', async () => {
+    await renderApp({user: createUser()});
+    await pressButton('I run a material shop');
+    await fillField('Shop name', 'Gulf Cement');
+    await fillField('Your name', 'Yusuf Ali');
+    await pressButton('Continue');
+    await pressControl('checkbox', 'Steel');
+    await pressButton('Continue');
+    await pressButton('Use my current location');
+
+    await pressButton('Finish');
+
+    expect(getHeading('Inbox')).toBeOnTheScreen();
+  });
+
+  test('stays on a step that is incomplete', async () => {
+    await openTradesStep();
+
+    await pressButton('Continue');
+
+    expect(screen.getByRole('alert', {name: 'Choose at least one.'})).toBeOnTheScreen();
+  });
+
+  test("an incomplete step of one role does not block another role's setup", async () => {
+    await openTradesStep();
+    await pressButton('Continue');
+    await pressButton('Back');
+    await pressButton('Back');
+    await pressButton('I need work done');
+    await pressButton('Continue');
+    await pressButton('Use my current location');
+
+    await pressButton('Finish');
+
+    expect(getHeading('My Jobs')).toBeOnTheScreen();
+  });
+
+  test('keeps its values through a restart', async () => {
+    await openTradesStep();
+
+    await restartApp();
+    await pressButton('I am a pro');
+
+    expect(getField('Your name or company name')).toHaveDisplayValue(/Imran Khan/);
+  });
+});
+
+describe('base location', () => {
+  const openLocationStep = async platformOverrides => {
+    await renderApp({user: createUser(), ...platformOverrides});
+    await pressButton('I need work done');
+    await fillField('Your name', 'Mariam Saeed');
+    await pressButton('Continue');
+  };
+
+  test('a denied permission leads to the manual pin', async () => {
+    await openLocationStep({permissions: createFakePermissions({dialogResults: {location: 'denied'}})});
+
+    await pressButton('Use my current location');
+
+    expect(getHeading('Set the location')).toBeOnTheScreen();
+    expect(queryButton('Use my current location')).toBeNull();
+  });
+
+  test('a missing GPS fix is explained', async () => {
+    await openLocationStep({location: createFakeLocation({position: null})});
+
+    await pressButton('Use my current location');
+
+    expect(screen.getByText(/We could not find your location/)).toBeOnTheScreen();
+  });
+
+  test('dragging the map sets the pin', async () => {
+    await openLocationStep();
+    await pressButton('Set a pin on the map');
+    const map = screen.getByTestId('map-view', {includeHiddenElements: true});
+
+    await emitEvent(map, 'centerChange', {lat: 25.2, lng: 55.3});
+    await pressButton('Use this location');
+
+    expect(screen.getByText('25.20000, 55.30000')).toBeOnTheScreen();
+  });
+
+  test('without a Maps key, coordinates in Arabic digits set the pin', async () => {
+    await openLocationStep({MapView: null});
+    await pressButton('Set a pin on the map');
+
+    await fillField('Coordinates', '٢٥٫٢، ٥٥٫٣');
+    await pressButton('Use this location');
+    await pressButton('Finish');
+
+    expect(listRequestBodies('PUT /me/profile')).toMatchObject([{baseLat: 25.2, baseLng: 55.3}]);
+  });
+
+  test('text that is not a coordinate pair is rejected', async () => {
+    await openLocationStep({MapView: null});
+    await pressButton('Set a pin on the map');
+
+    await fillField('Coordinates', '25.2');
+    await pressButton('Use this location');
+
+    expect(screen.getByRole('alert', {name: /latitude and longitude/})).toBeOnTheScreen();
+  });
+});
