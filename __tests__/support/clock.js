@@ -12,9 +12,14 @@ beforeEach(() => {
   jest.useFakeTimers({now: START_TIME});
 });
 
-export const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
+/** Completes the pending requests, renders and storage writes. */
+export const flushUpdates = async () => {
+  for (let frameIndex = 0; frameIndex < FLUSH_FRAME_COUNT; frameIndex += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(FRAME_DURATION_MS));
+  }
+};
 
-/** Runs `action`, then the requests, renders and storage writes that follow from it. */
+/** Does not await the result of `action`, which may depend on a held response. */
 export const runAndFlush = async action => {
   await act(async () => {
     action();
@@ -22,8 +27,4 @@ export const runAndFlush = async action => {
   await flushUpdates();
 };
 
-export const flushUpdates = async () => {
-  for (let frameIndex = 0; frameIndex < FLUSH_FRAME_COUNT; frameIndex += 1) {
-    await advanceTime(FRAME_DURATION_MS);
-  }
-};
+export const advanceTime = durationMs => runAndFlush(() => jest.advanceTimersByTime(durationMs));

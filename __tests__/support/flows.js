@@ -2,7 +2,7 @@
 import {SIGN_IN_CODE} from '../../dev/fakes/server/accountRoutes';
 import {renderApp} from './app';
 import {emitRecordingProgress} from './deviceEvents';
-import {ADDRESS, createClient, createPro, createShop, JOB_INPUT} from './fixtures';
+import {ADDRESS, createClient, createJob, createPro, createRequest, createShop, JOB_INPUT} from './fixtures';
 import {fillField, pressButton, pressControl} from './interactions';
 import {server} from './server';
 
@@ -35,20 +35,24 @@ export const openJobForm = async ({user = createClient(), ...platformOverrides} 
   await startJobPost();
 };
 
-export const openRequestForm = async (user = createClient()) => {
-  await renderApp({user});
+export const startRequestPost = async () => {
   await pressButton('Post');
   await pressButton('Building materials');
 };
 
-/** Needs one open job on the server. */
+export const openRequestForm = async (user = createClient()) => {
+  await renderApp({user});
+  await startRequestPost();
+};
+
 export const openQuoteForm = async () => {
+  createJob();
   await renderApp({user: createPro()});
   await pressButton('Send quote');
 };
 
-/** Needs one open material request on the server. */
 export const openReplyForm = async () => {
+  createRequest();
   await renderApp({user: createShop()});
   await pressButton('Send reply');
 };

@@ -2,7 +2,8 @@ import {createEmitter} from './createEmitter';
 
 /**
  * Records the app's calls and emits test messages. Given a `socketClient`, it also delivers the
- * server's `push` messages that are addressed to `token`.
+ * server's `push` messages that are addressed to `token`. `launchTarget` is the target of a
+ * notification whose press launched the app.
  *
  * @implements {import('~context/platformTypes').PushService}
  */
@@ -12,11 +13,13 @@ export class FakePushService {
   unregisterCallCount = 0;
   displayedNotices = [];
 
+  #launchTarget;
   #messageEmitter = createEmitter();
   #pressEmitter = createEmitter();
 
-  constructor({token = 'fake-push-token', socketClient} = {}) {
+  constructor({token = 'fake-push-token', socketClient, launchTarget = null} = {}) {
     this.token = token;
+    this.#launchTarget = launchTarget;
     socketClient?.subscribe(message => {
       if (this.isRegistered && message.type === 'push' && message.pushToken === token) {
         this.emitMessage(message.notice);
@@ -45,6 +48,10 @@ export class FakePushService {
   }
 
   onPress(listener) {
+    if (this.#launchTarget) {
+      listener(this.#launchTarget);
+      this.#launchTarget = null;
+    }
     return this.#pressEmitter.subscribe(listener);
   }
 

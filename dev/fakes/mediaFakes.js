@@ -10,18 +10,13 @@ export const createFakePhotoPicker = ({photoUris = ['file:///cache/photo-1.jpg']
 /** `files` maps each saved file name to the temporary URI that it was moved from. */
 export const createFakeDraftFiles = () => {
   const files = new Map();
-  const getFileUri = fileName => `file:///drafts/${fileName}`;
   return {
     files,
     saveFile: async (temporaryUri, fileName) => {
       files.set(fileName, temporaryUri);
     },
-    getFileUri,
-    getUploadPart: (fileName, mimeType) => ({
-      uri: getFileUri(fileName),
-      name: fileName,
-      type: mimeType,
-    }),
+    getFileUri: fileName => `file:///drafts/${fileName}`,
+    getUploadPart: (fileName, mimeType) => new File([], fileName, {type: mimeType}),
     listFileNames: async () => [...files.keys()],
     deleteFile: async fileName => {
       files.delete(fileName);

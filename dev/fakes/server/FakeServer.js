@@ -8,6 +8,8 @@ import {assertCondition, HttpError} from './responses';
 
 const HANDLERS = {...publicRoutes, ...accountRoutes, ...jobRoutes, ...materialRoutes};
 
+export const ROUTES = Object.keys(HANDLERS);
+
 const matchRoute = (route, requestLine) =>
   requestLine.match(`^${route.replace(/\{\w+\}/, '([^/]+)')}$`);
 
@@ -47,10 +49,10 @@ export class FakeServer {
   #overrides = new Map();
 
   httpAdapter = async config => {
-    const request = parseRequest(config, [...Object.keys(HANDLERS), ...this.#overrides.keys()]);
+    const request = parseRequest(config, [...ROUTES, ...this.#overrides.keys()]);
     this.requests.push(request);
     const result = await applyTimeout(this.#dispatchRequest(request), config.timeout);
-    const response = {status: 200, headers: {}, config, ...result};
+    const response = {status: 200, data: '', headers: {}, config, ...result};
     if (!config.validateStatus(response.status)) {
       const message = `${request.route} failed with status ${response.status}`;
       throw new AxiosError(message, AxiosError.ERR_BAD_RESPONSE, config, request, response);

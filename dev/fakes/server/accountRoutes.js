@@ -19,7 +19,7 @@ export const publicRoutes = {
   'POST /auth/request': () => ({status: 202, data: {expiresInSeconds: 600}}),
 
   'POST /auth/verify': ({database, body: {phone, code}}) => {
-    assertCondition(code === SIGN_IN_CODE, 401, 'invalid_code');
+    assertCondition(code === SIGN_IN_CODE, 422, 'invalid_code');
     const user = database.users.find(row => row.phone === phone) ?? database.insertUser({phone});
     const token = `token-${database.createId()}`;
     database.usersByToken.set(token, user);

@@ -3,11 +3,10 @@ const PAGE_SIZE = 20;
 // The in-memory server stores no audio, so it reports one duration for every voice note.
 const VOICE_DURATION_SECONDS = 20;
 
-export const createErrorResponse = (status, code, headers = {}) => ({
-  status,
-  headers,
-  data: {error: code, message: `Request failed with code '${code}'`},
-});
+export const createErrorResponse = (status, code, headers = {}) => {
+  const data = {error: code, message: `Request failed with code '${code}'`};
+  return {status, headers, data: status === 422 ? {...data, fields: {}} : data};
+};
 
 /** A route handler throws this to end the request with an error response. */
 export class HttpError extends Error {
@@ -46,5 +45,5 @@ export const getVoiceDuration = mediaKey =>
 export const assertMediaExists = (database, {photoKeys = [], voiceKey}) => {
   const mediaKeys = voiceKey ? [...photoKeys, voiceKey] : photoKeys;
   const isAvailable = mediaKeys.every(mediaKey => database.mediaKeys.has(mediaKey));
-  assertCondition(isAvailable, 409, 'media_unavailable');
+  assertCondition(isAvailable, 422, 'media_unavailable');
 };

@@ -1,5 +1,5 @@
-import {createFakeSocketClient} from './createFakeSocketClient';
-import {FakePushService} from './FakePushService';
+import {createFakeSocketClient} from '../../dev/fakes/createFakeSocketClient';
+import {FakePushService} from '../../dev/fakes/FakePushService';
 
 const notice = {type: 'quote.created', jobId: 'job-1'};
 
