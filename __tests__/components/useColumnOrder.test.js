@@ -4,7 +4,11 @@ import {useColumnOrder} from '~components/comparison/useColumnOrder';
 
 const SORT_OPTIONS = [{value: 'price', getScore: offer => offer.price}];
 
-const createOffer = (price, providerId = crypto.randomUUID()) => ({id: crypto.randomUUID(), providerId, price});
+const createOffer = (price, providerId = crypto.randomUUID()) => ({
+  id: crypto.randomUUID(),
+  providerId,
+  price,
+});
 
 const cheapOffer = createOffer(200);
 const expensiveOffer = createOffer(300);
@@ -14,7 +18,9 @@ let hook;
 const listPrices = () => hook.result.current.orderedOffers.map(offer => offer.price);
 
 beforeEach(() => {
-  hook = renderHook(offers => useColumnOrder(offers, SORT_OPTIONS), {initialProps: [expensiveOffer, cheapOffer]});
+  hook = renderHook(offers => useColumnOrder(offers, SORT_OPTIONS), {
+    initialProps: [expensiveOffer, cheapOffer],
+  });
 });
 
 test('starts in the order of the first sort option', () => {

@@ -1,4 +1,11 @@
-import {COMMON_MATERIAL_UNITS, PRO_KINDS, ROLE_ICONS, SHOP_CATEGORY_ICONS, TRADE_ICONS, UNITS} from '~config/catalog';
+import {
+  COMMON_MATERIAL_UNITS,
+  PRO_KINDS,
+  ROLE_ICONS,
+  SHOP_CATEGORY_ICONS,
+  TRADE_ICONS,
+  UNITS,
+} from '~config/catalog';
 import {LANGUAGES} from '~config/languages';
 import * as limits from '~config/limits';
 

@@ -2,7 +2,19 @@ import axios from 'axios';
 
 import {SIGN_IN_CODE} from '../../dev/fakes/server/accountRoutes';
 import {ROUTES} from '../../dev/fakes/server/FakeServer';
-import {ADDRESS, createClient, createHiredJob, createJob, createPro, createQuote, createReply, createRequest, createShop, JOB_INPUT, REQUEST_INPUT} from '../support/fixtures';
+import {
+  ADDRESS,
+  createClient,
+  createHiredJob,
+  createJob,
+  createPro,
+  createQuote,
+  createReply,
+  createRequest,
+  createShop,
+  JOB_INPUT,
+  REQUEST_INPUT,
+} from '../support/fixtures';
 import {listResponseErrors} from '../support/openApi';
 import {server} from '../support/server';
 
@@ -49,7 +61,10 @@ const VALID_REQUESTS = {
   'GET /me': ({pro}) => ({user: pro}),
   'PATCH /me': ({shop}) => ({user: shop, body: {language: 'ur'}}),
   'DELETE /me': ({pro}) => ({user: pro}),
-  'PUT /me/profile': ({client}) => ({user: client, body: {role: 'client', displayName: 'Omar', baseLat: 25, baseLng: 55}}),
+  'PUT /me/profile': ({client}) => ({
+    user: client,
+    body: {role: 'client', displayName: 'Omar', baseLat: 25, baseLng: 55},
+  }),
   'POST /media': ({pro}) => ({user: pro, body: createUploadBody()}),
   'POST /jobs': ({client}) => ({user: client, body: JOB_INPUT}),
   'GET /jobs': ({client}) => ({user: client}),
@@ -60,22 +75,38 @@ const VALID_REQUESTS = {
   'POST /jobs/{id}/quotes': ({pro, job}) => ({user: pro, id: job.id, body: {price: 300, days: 2}}),
   'GET /jobs/{id}/quotes': ({client, job}) => ({user: client, id: job.id}),
   'GET /quotes': ({pro}) => ({user: pro, query: {status: 'sent'}}),
-  'POST /jobs/{id}/hire': ({client, job, quote}) => ({user: client, id: job.id, body: {quoteId: quote.id}}),
+  'POST /jobs/{id}/hire': ({client, job, quote}) => ({
+    user: client,
+    id: job.id,
+    body: {quoteId: quote.id},
+  }),
   'GET /jobs/{id}/contact': ({pro, completedJob}) => ({user: pro, id: completedJob.id}),
-  'POST /reviews': ({client, completedJob}) => ({user: client, body: {jobId: completedJob.id, stars: 4}}),
+  'POST /reviews': ({client, completedJob}) => ({
+    user: client,
+    body: {jobId: completedJob.id, stars: 4},
+  }),
   'POST /requests': ({client}) => ({user: client, body: REQUEST_INPUT}),
   'GET /requests': ({client}) => ({user: client}),
   'GET /requests/{id}': ({client, request}) => ({user: client, id: request.id}),
   'GET /inbox': ({shop}) => ({user: shop}),
   'GET /inbox/{requestId}': ({shop, request}) => ({user: shop, id: request.id}),
-  'POST /requests/{id}/replies': ({shop, request}) => ({user: shop, id: request.id, body: {totalPrice: 850, deliveryHours: 4}}),
+  'POST /requests/{id}/replies': ({shop, request}) => ({
+    user: shop,
+    id: request.id,
+    body: {totalPrice: 850, deliveryHours: 4},
+  }),
   'GET /requests/{id}/replies': ({client, request}) => ({user: client, id: request.id}),
   'GET /replies': ({shop}) => ({user: shop, query: {status: 'sent'}}),
-  'POST /requests/{id}/accept': ({client, request, reply}) => ({user: client, id: request.id, body: {replyId: reply.id}}),
+  'POST /requests/{id}/accept': ({client, request, reply}) => ({
+    user: client,
+    id: request.id,
+    body: {replyId: reply.id},
+  }),
   'GET /requests/{id}/contact': ({shop, acceptedRequest}) => ({user: shop, id: acceptedRequest.id}),
 };
 
-const sendValidRequest = (route, overrides) => sendRequest(route, {...VALID_REQUESTS[route](rows), ...overrides});
+const sendValidRequest = (route, overrides) =>
+  sendRequest(route, {...VALID_REQUESTS[route](rows), ...overrides});
 
 test.each(ROUTES)('the response of %s matches openapi.json', async route => {
   const response = await sendValidRequest(route);
@@ -115,7 +146,10 @@ describe.each([
   test('reveals the phone and the address to the chosen provider', async () => {
     const response = await sendValidRequest(route);
 
-    expect(response.data).toMatchObject({phone: rows.client.phone, addressText: ADDRESS.addressText});
+    expect(response.data).toMatchObject({
+      phone: rows.client.phone,
+      addressText: ADDRESS.addressText,
+    });
   });
 
   test('responds with 404 to another provider', async () => {

@@ -1,4 +1,8 @@
-import {MAX_PERSISTED_CHARACTER_COUNT, MAX_PERSISTED_PAGE_COUNT, MAX_PERSISTED_QUERY_COUNT} from '~redux/cacheTransform';
+import {
+  MAX_PERSISTED_CHARACTER_COUNT,
+  MAX_PERSISTED_PAGE_COUNT,
+  MAX_PERSISTED_QUERY_COUNT,
+} from '~redux/cacheTransform';
 import {api} from '~services/api';
 import {jobsApi} from '~services/jobsApi';
 
@@ -102,7 +106,10 @@ describe('a cached entry', () => {
 
   test.each([
     ['a network error', route => server.failRequest(route)],
-    ['a 503', route => server.stubResponse(route, createErrorResponse(503, 'database_unavailable'))],
+    [
+      'a 503',
+      route => server.stubResponse(route, createErrorResponse(503, 'database_unavailable')),
+    ],
     ["a proxy's 502 page", route => server.stubResponse(route, {status: 502, data: '<html>'})],
   ])('survives %s', async (_name, overrideRoute) => {
     overrideRoute('GET /jobs/{id}');

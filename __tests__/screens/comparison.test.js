@@ -1,12 +1,36 @@
 import {screen, within} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 
-import {createJob, createMediaKey, createPro, createQuote, createReply, createRequest, createShop, emitSocketMessage, getActiveLayer, getButton, getHeading, listRequestBodies, openOwnJob, openOwnRequest, pressAndroidBack, pressButton, pressControl, pressElement, queryButton, queryTopModal, server} from '../support';
+import {
+  createJob,
+  createMediaKey,
+  createPro,
+  createQuote,
+  createReply,
+  createRequest,
+  createShop,
+  emitSocketMessage,
+  getActiveLayer,
+  getButton,
+  getHeading,
+  listRequestBodies,
+  openOwnJob,
+  openOwnRequest,
+  pressAndroidBack,
+  pressButton,
+  pressControl,
+  pressElement,
+  queryButton,
+  queryTopModal,
+  server,
+} from '../support';
 
 const COLUMN_LABEL = /^Offer from /;
 
 const listColumnNames = () =>
-  screen.getAllByLabelText(COLUMN_LABEL).map(column => column.props['aria-label'].replace(COLUMN_LABEL, ''));
+  screen
+    .getAllByLabelText(COLUMN_LABEL)
+    .map(column => column.props['aria-label'].replace(COLUMN_LABEL, ''));
 
 const getColumn = name => within(screen.getByLabelText(`Offer from ${name}`));
 
@@ -74,7 +98,8 @@ describe('quotes', () => {
   describe('the hire sheet', () => {
     const CONFIRM_LABEL = 'Hire and share contacts';
 
-    const editAmirQuote = () => Object.assign(amirQuote, {id: server.database.createId(), price: 450});
+    const editAmirQuote = () =>
+      Object.assign(amirQuote, {id: server.database.createId(), price: 450});
 
     beforeEach(() => pressButton('Hire Amir'));
 

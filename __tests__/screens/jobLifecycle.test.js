@@ -1,7 +1,32 @@
 import {screen} from '@testing-library/react-native';
 
 import {createFakeLinks} from '../../dev/fakes/systemFakes';
-import {ADDRESS, createClient, createHiredJob, createJob, createMediaKey, createPro, emitSocketMessage, fillField, getButton, getField, getHeading, JOB_INPUT, listRequestBodies, openOwnJob, platform, pressAndroidBack, pressButton, pressControl, readStorageText, renderApp, restartApp, server, setConnected, startJobPost} from '../support';
+import {
+  ADDRESS,
+  createClient,
+  createHiredJob,
+  createJob,
+  createMediaKey,
+  createPro,
+  emitSocketMessage,
+  fillField,
+  getButton,
+  getField,
+  getHeading,
+  JOB_INPUT,
+  listRequestBodies,
+  openOwnJob,
+  platform,
+  pressAndroidBack,
+  pressButton,
+  pressControl,
+  readStorageText,
+  renderApp,
+  restartApp,
+  server,
+  setConnected,
+  startJobPost,
+} from '../support';
 
 describe('Post again', () => {
   let expiredJob;
@@ -24,7 +49,9 @@ describe('Post again', () => {
     await pressButton('Post again');
     await pressButton('Publish');
 
-    expect(listRequestBodies('POST /jobs')).toMatchObject([{...JOB_INPUT, budgetMax: 400, photoKeys: expiredJob.photoKeys}]);
+    expect(listRequestBodies('POST /jobs')).toMatchObject([
+      {...JOB_INPUT, budgetMax: 400, photoKeys: expiredJob.photoKeys},
+    ]);
     expect(server.listRequests('POST /media')).toEqual([]);
   });
 

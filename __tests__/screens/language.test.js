@@ -5,7 +5,18 @@ import en from '~translations/en.json';
 import ur from '~translations/ur.json';
 
 import {createFakeLayoutDirection} from '../../dev/fakes/systemFakes';
-import {createClient, fillField, getButton, openJobForm, platform, pressButton, pressControl, readStorageText, renderApp, restartApp} from '../support';
+import {
+  createClient,
+  fillField,
+  getButton,
+  openJobForm,
+  platform,
+  pressButton,
+  pressControl,
+  readStorageText,
+  renderApp,
+  restartApp,
+} from '../support';
 
 const launchOnPhone = (languageCodes, direction) =>
   renderApp({
@@ -18,12 +29,15 @@ describe('the first launch', () => {
     {languageCodes: ['ar', 'en'], direction: 'rtl', expected: ar},
     {languageCodes: ['fa', 'ur'], direction: 'rtl', expected: ur},
     {languageCodes: ['fr'], direction: 'ltr', expected: en},
-  ])('follows a phone set to $languageCodes without a restart', async ({languageCodes, direction, expected}) => {
-    await launchOnPhone(languageCodes, direction);
+  ])(
+    'follows a phone set to $languageCodes without a restart',
+    async ({languageCodes, direction, expected}) => {
+      await launchOnPhone(languageCodes, direction);
 
-    expect(getButton(expected.welcome.signIn)).toBeOnTheScreen();
-    expect(platform.restartCount).toBe(0);
-  });
+      expect(getButton(expected.welcome.signIn)).toBeOnTheScreen();
+      expect(platform.restartCount).toBe(0);
+    },
+  );
 });
 
 test('a change of direction restarts once', async () => {

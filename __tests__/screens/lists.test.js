@@ -1,7 +1,30 @@
 import {screen} from '@testing-library/react-native';
 
 import {createErrorResponse} from '../../dev/fakes/server/responses';
-import {advanceTime, createClient, createJob, createPro, createQuote, emitEvent, emitSocketMessage, fillField, getButton, getHeading, getRefreshControl, getScrollView, openOwnJob, pressButton, pressControl, pullToRefresh, renderApp, restartApp, runAndFlush, server, setAppState, setConnected} from '../support';
+import {
+  advanceTime,
+  createClient,
+  createJob,
+  createPro,
+  createQuote,
+  emitEvent,
+  emitSocketMessage,
+  fillField,
+  getButton,
+  getHeading,
+  getRefreshControl,
+  getScrollView,
+  openOwnJob,
+  pressButton,
+  pressControl,
+  pullToRefresh,
+  renderApp,
+  restartApp,
+  runAndFlush,
+  server,
+  setAppState,
+  setConnected,
+} from '../support';
 
 const OFFLINE_BANNER = /^Offline/;
 
@@ -209,7 +232,9 @@ test('an opened comparison renders after a restart, before any response', async 
   const job = createJob();
   createQuote(job);
   await openOwnJob(job);
-  ['GET /jobs', 'GET /jobs/{id}', 'GET /jobs/{id}/quotes'].forEach(route => server.holdResponse(route));
+  ['GET /jobs', 'GET /jobs/{id}', 'GET /jobs/{id}/quotes'].forEach(route =>
+    server.holdResponse(route),
+  );
 
   await restartApp();
   await pressButton(job.title);

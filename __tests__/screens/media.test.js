@@ -2,7 +2,28 @@ import {screen} from '@testing-library/react-native';
 
 import {CAPTURED_PHOTO_URI} from '../../dev/fakes/componentFakes';
 import {createFakePermissions} from '../../dev/fakes/systemFakes';
-import {createClient, createJob, createMediaKey, createPro, emitEvent, emitRecordingProgress, fillField, getButton, getField, openJobForm, openQuoteForm, platform, pressAndroidBack, pressButton, queryButton, recordVoiceNote, renderApp, restartApp, server, setAppState} from '../support';
+import {
+  createClient,
+  createJob,
+  createMediaKey,
+  createPro,
+  emitEvent,
+  emitRecordingProgress,
+  fillField,
+  getButton,
+  getField,
+  openJobForm,
+  openQuoteForm,
+  platform,
+  pressAndroidBack,
+  pressButton,
+  queryButton,
+  recordVoiceNote,
+  renderApp,
+  restartApp,
+  server,
+  setAppState,
+} from '../support';
 
 describe('permissions', () => {
   const CONTROLS = [
@@ -19,14 +40,19 @@ describe('permissions', () => {
     expect(platform.permissions.requestedNames).toEqual([]);
   });
 
-  test.each(CONTROLS)('denying the $permission replaces its button with a hint', async ({permission, buttonName, hint}) => {
-    await openJobForm({permissions: createFakePermissions({dialogResults: {[permission]: 'denied'}})});
+  test.each(CONTROLS)(
+    'denying the $permission replaces its button with a hint',
+    async ({permission, buttonName, hint}) => {
+      await openJobForm({
+        permissions: createFakePermissions({dialogResults: {[permission]: 'denied'}}),
+      });
 
-    await pressButton(buttonName);
+      await pressButton(buttonName);
 
-    expect(queryButton(buttonName)).toBeNull();
-    expect(screen.getByText(hint)).toBeOnTheScreen();
-  });
+      expect(queryButton(buttonName)).toBeNull();
+      expect(screen.getByText(hint)).toBeOnTheScreen();
+    },
+  );
 
   test("the hint opens the phone's settings", async () => {
     await openFormWithoutCamera();
@@ -141,7 +167,9 @@ describe('a quote that could not be sent', () => {
     await pressButton('Send AED 250');
 
     const [voiceKey] = server.database.mediaKeys;
-    expect(server.database.quotes).toMatchObject([{price: 250, note: 'New trap included', voiceKey}]);
+    expect(server.database.quotes).toMatchObject([
+      {price: 250, note: 'New trap included', voiceKey},
+    ]);
     expect(server.listRequests('POST /media')).toHaveLength(1);
   });
 });

@@ -1,7 +1,20 @@
 import {screen} from '@testing-library/react-native';
 
 import {FakePushService} from '../../dev/fakes/FakePushService';
-import {createClient, createJob, emitSocketMessage, getButton, getHeading, platform, pressButton, pressControl, renderApp, runAndFlush, server, setAppState} from '../support';
+import {
+  createClient,
+  createJob,
+  emitSocketMessage,
+  getButton,
+  getHeading,
+  platform,
+  pressButton,
+  pressControl,
+  renderApp,
+  runAndFlush,
+  server,
+  setAppState,
+} from '../support';
 
 let client;
 let job;
@@ -10,12 +23,21 @@ let notice;
 beforeEach(() => {
   client = createClient();
   job = createJob(client);
-  notice = {type: 'quote.created', jobId: job.id, requestId: null, subject: job.title, amount: 250, currency: 'AED', stars: null};
+  notice = {
+    type: 'quote.created',
+    jobId: job.id,
+    requestId: null,
+    subject: job.title,
+    amount: 250,
+    currency: 'AED',
+    stars: null,
+  };
 });
 
 describe('a push notice', () => {
   const emitNotice = () => emitSocketMessage({type: 'push', pushToken: client.pushToken, notice});
-  const pressNotification = () => runAndFlush(() => platform.pushService.emitPress({jobId: job.id}));
+  const pressNotification = () =>
+    runAndFlush(() => platform.pushService.emitPress({jobId: job.id}));
 
   beforeEach(() => renderApp({user: client}));
 
@@ -81,7 +103,12 @@ test('a push token that could not be sent is sent when the socket connects', asy
 
 describe('the list behind the bell', () => {
   beforeEach(async () => {
-    const notification = {...notice, id: server.database.createId(), createdAt: job.createdAt, isRead: false};
+    const notification = {
+      ...notice,
+      id: server.database.createId(),
+      createdAt: job.createdAt,
+      isRead: false,
+    };
     client.unreadNotificationCount = 1;
     server.stubResponse('GET /notifications', {data: {items: [notification], nextCursor: null}});
     server.overrideRoute('POST /notifications/read', () => {

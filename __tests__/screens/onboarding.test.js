@@ -2,7 +2,26 @@ import {screen} from '@testing-library/react-native';
 
 import {createErrorResponse} from '../../dev/fakes/server/responses';
 import {createFakeLocation, createFakePermissions} from '../../dev/fakes/systemFakes';
-import {advanceTime, createClient, createUser, emitEvent, fillField, getButton, getField, getHeading, listRequestBodies, platform, pressButton, pressControl, queryButton, readStorageText, renderApp, requestCode, restartApp, server} from '../support';
+import {
+  advanceTime,
+  createClient,
+  createUser,
+  emitEvent,
+  fillField,
+  getButton,
+  getField,
+  getHeading,
+  listRequestBodies,
+  platform,
+  pressButton,
+  pressControl,
+  queryButton,
+  readStorageText,
+  renderApp,
+  requestCode,
+  restartApp,
+  server,
+} from '../support';
 
 const PHONE = '+971501234567';
 
@@ -137,7 +156,13 @@ describe('role setup', () => {
         displayName: 'Imran Khan',
         baseLat: platform.location.position.lat,
         baseLng: platform.location.position.lng,
-        pro: {kind: 'technician', trades: ['plumbing', 'tiling'], radiusKm: 15, licenceNo: 'DED-1001', licencePhotoKey},
+        pro: {
+          kind: 'technician',
+          trades: ['plumbing', 'tiling'],
+          radiusKm: 15,
+          licenceNo: 'DED-1001',
+          licencePhotoKey,
+        },
       },
     ]);
   });
@@ -198,7 +223,9 @@ describe('base location', () => {
   };
 
   test('a denied permission leads to the manual pin', async () => {
-    await openLocationStep({permissions: createFakePermissions({dialogResults: {location: 'denied'}})});
+    await openLocationStep({
+      permissions: createFakePermissions({dialogResults: {location: 'denied'}}),
+    });
 
     await pressButton('Use my current location');
 

@@ -1,9 +1,34 @@
 import {screen} from '@testing-library/react-native';
 
 import {throwNetworkError} from '../../dev/fakes/server/FakeServer';
-import {ADDRESS, createClient, createJob, createQuote, createRequest, fillField, fillJobForm, fillRequestForm, getButton, getField, getHeading, listRequestBodies, openJobForm, openRequestForm, platform, pressButton, queryButton, readStorageText, restartApp, server, setConnected, startJobPost, startRequestPost} from '../support';
+import {
+  ADDRESS,
+  createClient,
+  createJob,
+  createQuote,
+  createRequest,
+  fillField,
+  fillJobForm,
+  fillRequestForm,
+  getButton,
+  getField,
+  getHeading,
+  listRequestBodies,
+  openJobForm,
+  openRequestForm,
+  platform,
+  pressButton,
+  queryButton,
+  readStorageText,
+  restartApp,
+  server,
+  setConnected,
+  startJobPost,
+  startRequestPost,
+} from '../support';
 
-const listUploadedFileNames = () => listRequestBodies('POST /media').map(body => body.get('file').name);
+const listUploadedFileNames = () =>
+  listRequestBodies('POST /media').map(body => body.get('file').name);
 
 const publishWithLostResponse = async route => {
   const restoreRoute = server.dropResponse(route);

@@ -1,6 +1,21 @@
 import {getDefaultNormalizer, screen} from '@testing-library/react-native';
 
-import {createJob, createMediaKey, createPro, createQuote, emitEvent, getField, getHeading, openJobForm, openOwnJob, openQuoteForm, openRequestForm, platform, pressButton, renderApp} from '../support';
+import {
+  createJob,
+  createMediaKey,
+  createPro,
+  createQuote,
+  emitEvent,
+  getField,
+  getHeading,
+  openJobForm,
+  openOwnJob,
+  openQuoteForm,
+  openRequestForm,
+  platform,
+  pressButton,
+  renderApp,
+} from '../support';
 
 const normalizeText = getDefaultNormalizer();
 
@@ -53,7 +68,9 @@ test('playback progress renders only the player', async () => {
   await openOwnJob(job);
   await pressButton('Play voice note');
 
-  const texts = await listRenderedTexts(() => emitEvent(screen.getByTestId('audio-player'), 'progress', 5));
+  const texts = await listRenderedTexts(() =>
+    emitEvent(screen.getByTestId('audio-player'), 'progress', 5),
+  );
 
   expect(texts).toEqual(['0:05']);
 });

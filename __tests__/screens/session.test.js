@@ -1,6 +1,32 @@
 import {screen} from '@testing-library/react-native';
 
-import {ADDRESS, createClient, createJob, createPro, createRequest, createShop, emitSocketMessage, fillField, getActiveLayer, getButton, getField, getHeading, openJobForm, platform, pressButton, pressControl, readStorageText, renderApp, restartApp, runAndFlush, server, setConnected, signIn, signOut, startJobPost} from '../support';
+import {
+  ADDRESS,
+  createClient,
+  createJob,
+  createPro,
+  createRequest,
+  createShop,
+  emitSocketMessage,
+  fillField,
+  getActiveLayer,
+  getButton,
+  getField,
+  getHeading,
+  openJobForm,
+  platform,
+  pressButton,
+  pressControl,
+  readStorageText,
+  renderApp,
+  restartApp,
+  runAndFlush,
+  server,
+  setConnected,
+  signIn,
+  signOut,
+  startJobPost,
+} from '../support';
 
 const DRAFT_TITLE = 'Unsent title';
 

@@ -1,6 +1,14 @@
 import {createFakeDraftFiles} from '../../dev/fakes/mediaFakes';
 import {createFakeConnectivity, createFakeStorage} from '../../dev/fakes/systemFakes';
-import {createUser, getButton, pressButton, renderApp, server, setConnected, startJobPost} from '../support';
+import {
+  createUser,
+  getButton,
+  pressButton,
+  renderApp,
+  server,
+  setConnected,
+  startJobPost,
+} from '../support';
 // Phones in use hold this data. When a stored shape changes, add a migration and keep this file.
 import storedSlices from '../support/storageVersion1.json';
 
@@ -38,6 +46,20 @@ test('a version 1 draft is published with every field', async () => {
 
   const [photoKey, voiceKey] = server.database.mediaKeys;
   expect(server.database.jobs).toMatchObject([
-    {trade: 'painting', title: 'Paint the hall', description: 'Two coats', photoKeys: [photoKey], voiceKey, budgetMin: 200, budgetMax: 400, urgency: 'urgent', exactLat: 25.2, exactLng: 55.3, addressText: 'Flat 7', district: 'Karama', idempotencyKey: 'stored-idempotency-key'},
+    {
+      trade: 'painting',
+      title: 'Paint the hall',
+      description: 'Two coats',
+      photoKeys: [photoKey],
+      voiceKey,
+      budgetMin: 200,
+      budgetMax: 400,
+      urgency: 'urgent',
+      exactLat: 25.2,
+      exactLng: 55.3,
+      addressText: 'Flat 7',
+      district: 'Karama',
+      idempotencyKey: 'stored-idempotency-key',
+    },
   ]);
 });

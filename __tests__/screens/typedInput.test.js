@@ -1,6 +1,21 @@
 import {screen} from '@testing-library/react-native';
 
-import {createPro, fillField, fillJobForm, fillRequestForm, getButton, getField, openJobForm, openQuoteForm, openReplyForm, openRequestForm, pressButton, pressControl, renderApp, server} from '../support';
+import {
+  createPro,
+  fillField,
+  fillJobForm,
+  fillRequestForm,
+  getButton,
+  getField,
+  openJobForm,
+  openQuoteForm,
+  openReplyForm,
+  openRequestForm,
+  pressButton,
+  pressControl,
+  renderApp,
+  server,
+} from '../support';
 import {INVALID_AMOUNTS, MARKUP_TEXTS, VALID_AMOUNTS} from '../support/inputCases';
 
 const JOB_FORM = {

@@ -1,4 +1,9 @@
-import {createSocketClient, HEARTBEAT_INTERVAL_MS, INITIAL_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS} from '~services/socketClient';
+import {
+  createSocketClient,
+  HEARTBEAT_INTERVAL_MS,
+  INITIAL_RECONNECT_DELAY_MS,
+  MAX_RECONNECT_DELAY_MS,
+} from '~services/socketClient';
 
 let sockets;
 let socketClient;
@@ -56,7 +61,9 @@ afterEach(() => {
 test('sends the token as the first message and not in the URL', () => {
   completeHandshake();
 
-  expect(sockets).toMatchObject([{url: 'wss://api.hirfa.test/ws', sentMessages: [{token: 'session-token'}]}]);
+  expect(sockets).toMatchObject([
+    {url: 'wss://api.hirfa.test/ws', sentMessages: [{token: 'session-token'}]},
+  ]);
 });
 
 test('passes every message except pong to its listeners', () => {
@@ -105,7 +112,15 @@ describe('reconnection', () => {
   test('doubles its delay up to the maximum', () => {
     const delays = Array.from({length: 7}, measureReconnectDelayMs);
 
-    expect(delays).toEqual([1000, 2000, 4000, 8000, 16_000, MAX_RECONNECT_DELAY_MS, MAX_RECONNECT_DELAY_MS]);
+    expect(delays).toEqual([
+      1000,
+      2000,
+      4000,
+      8000,
+      16_000,
+      MAX_RECONNECT_DELAY_MS,
+      MAX_RECONNECT_DELAY_MS,
+    ]);
   });
 
   test.each([

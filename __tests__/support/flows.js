@@ -2,7 +2,15 @@
 import {SIGN_IN_CODE} from '../../dev/fakes/server/accountRoutes';
 import {renderApp} from './app';
 import {emitRecordingProgress} from './deviceEvents';
-import {ADDRESS, createClient, createJob, createPro, createRequest, createShop, JOB_INPUT} from './fixtures';
+import {
+  ADDRESS,
+  createClient,
+  createJob,
+  createPro,
+  createRequest,
+  createShop,
+  JOB_INPUT,
+} from './fixtures';
 import {fillField, pressButton, pressControl} from './interactions';
 import {server} from './server';
 

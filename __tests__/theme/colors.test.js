@@ -8,7 +8,10 @@ const combinePairs = (foregrounds, backgrounds) =>
   foregrounds.flatMap(foreground => backgrounds.map(background => [foreground, background]));
 
 const TEXT_PAIRS = [
-  ...combinePairs(['text', 'textSecondary', 'accentText', 'success', 'danger'], ['background', 'surface']),
+  ...combinePairs(
+    ['text', 'textSecondary', 'accentText', 'success', 'danger'],
+    ['background', 'surface'],
+  ),
   ...combinePairs(['text'], ['surfaceTint', 'successTint']),
   ...combinePairs(['onBrand', 'onBrandSecondary'], ['brand']),
   ...Object.values(tones).map(({foreground, background}) => [foreground, background]),
@@ -39,11 +42,15 @@ const getContrastRatio = (...hexColors) => {
 
 describe.each(Object.entries(palettes))('the %s palette', (_name, colors) => {
   test.each(TEXT_PAIRS)('%s text on %s meets AA', (foreground, background) => {
-    expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(
+      MIN_TEXT_CONTRAST,
+    );
   });
 
   test.each(GRAPHIC_PAIRS)('a %s graphic on %s meets AA', (foreground, background) => {
-    expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(MIN_GRAPHIC_CONTRAST);
+    expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(
+      MIN_GRAPHIC_CONTRAST,
+    );
   });
 
   test.each(avatarPalette)('initials on %s meet AA', avatarColor => {

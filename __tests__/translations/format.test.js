@@ -1,4 +1,23 @@
-import {describeNotice, formatBudget, formatCalendarDate, formatDate, formatDeliveryTime, formatDistance, formatDuration, formatError, formatFieldNumber, formatPhone, formatPrice, formatRating, formatRelativeTime, formatTimeLeft, formatTimestamp, i18n, isolateText, joinFacts} from '~translations';
+import {
+  describeNotice,
+  formatBudget,
+  formatCalendarDate,
+  formatDate,
+  formatDeliveryTime,
+  formatDistance,
+  formatDuration,
+  formatError,
+  formatFieldNumber,
+  formatPhone,
+  formatPrice,
+  formatRating,
+  formatRelativeTime,
+  formatTimeLeft,
+  formatTimestamp,
+  i18n,
+  isolateText,
+  joinFacts,
+} from '~translations';
 import {readNumber} from '~utils/numbers';
 
 import {MARKUP_TEXTS} from '../support/inputCases';
@@ -10,15 +29,39 @@ beforeEach(() => {
 });
 
 describe.each([
-  {formatValue: formatPrice, args: [1250, 'AED'], en: 'AED 1,250', ar: '١٬٢٥٠ د.إ', ur: '1,250 درہم'},
-  {formatValue: formatPrice, args: [12.5, 'AED'], en: 'AED 12.50', ar: '١٢٫٥٠ د.إ', ur: '12.50 درہم'},
-  {formatValue: formatPrice, args: [1.005, 'KWD'], en: 'KWD 1.005', ar: '١٫٠٠٥ د.ك', ur: '1.005 دینار'},
+  {
+    formatValue: formatPrice,
+    args: [1250, 'AED'],
+    en: 'AED 1,250',
+    ar: '١٬٢٥٠ د.إ',
+    ur: '1,250 درہم',
+  },
+  {
+    formatValue: formatPrice,
+    args: [12.5, 'AED'],
+    en: 'AED 12.50',
+    ar: '١٢٫٥٠ د.إ',
+    ur: '12.50 درہم',
+  },
+  {
+    formatValue: formatPrice,
+    args: [1.005, 'KWD'],
+    en: 'KWD 1.005',
+    ar: '١٫٠٠٥ د.ك',
+    ur: '1.005 دینار',
+  },
   {formatValue: formatPrice, args: [5, 'EUR'], en: 'EUR 5', ar: '٥ EUR', ur: '5 EUR'},
   {formatValue: formatRating, args: [4.96], en: '5.0', ar: '٥٫٠', ur: '5.0'},
   {formatValue: formatDistance, args: [3.6], en: '4 km', ar: '٤ كم', ur: '4 کلومیٹر'},
   {formatValue: formatDuration, args: [65.9], en: '1:05', ar: '١:٠٥', ur: '1:05'},
   {formatValue: formatDate, args: ['2027-03-15'], en: '15 Mar', ar: '١٥ مارس', ur: '15 مارچ'},
-  {formatValue: formatDate, args: ['2026-03-01'], en: '1 Mar 2026', ar: '١ مارس ٢٠٢٦', ur: '1 مارچ 2026'},
+  {
+    formatValue: formatDate,
+    args: ['2026-03-01'],
+    en: '1 Mar 2026',
+    ar: '١ مارس ٢٠٢٦',
+    ur: '1 مارچ 2026',
+  },
   {formatValue: formatTimestamp, args: ['2027-03-10T09:05:00'], en: '9:05', ar: '٩:٠٥', ur: '9:05'},
   {formatValue: joinFacts, args: ['A', null, 'B'], en: 'A · B', ar: 'A، B', ur: 'A، B'},
 ])('$formatValue.name of $args', ({formatValue, args, ...expectedByLanguage}) => {
@@ -30,7 +73,8 @@ describe.each([
 });
 
 describe('English wording', () => {
-  const formatBudgetRange = (budgetMin, budgetMax) => formatBudget({budgetMin, budgetMax, currency: 'AED'});
+  const formatBudgetRange = (budgetMin, budgetMax) =>
+    formatBudget({budgetMin, budgetMax, currency: 'AED'});
 
   test.each([
     [formatBudgetRange, [200, null], 'From AED 200'],
@@ -72,11 +116,14 @@ describe.each(['en', 'ar', 'ur'])('in %s', language => {
 });
 
 describe('text direction', () => {
-  test.each(['ar', 'ur'])('a phone number in %s has Latin digits and runs left to right', async language => {
-    await i18n.changeLanguage(language);
+  test.each(['ar', 'ur'])(
+    'a phone number in %s has Latin digits and runs left to right',
+    async language => {
+      await i18n.changeLanguage(language);
 
-    expect(formatPhone('+971501234567')).toMatch(/^\u2066\+971\s50\s123\s4567\u2069$/);
-  });
+      expect(formatPhone('+971501234567')).toMatch(/^\u2066\+971\s50\s123\s4567\u2069$/);
+    },
+  );
 
   test.each([
     ['en', 'تسرب', '\u2068تسرب\u2069'],
@@ -93,5 +140,8 @@ describe('text direction', () => {
 test('a notice of an unknown type gets a general title and keeps its target', () => {
   const requestId = crypto.randomUUID();
 
-  expect(describeNotice({type: 'request.delivered', requestId})).toMatchObject({title: 'There is an update', target: {requestId}});
+  expect(describeNotice({type: 'request.delivered', requestId})).toMatchObject({
+    title: 'There is an update',
+    target: {requestId},
+  });
 });

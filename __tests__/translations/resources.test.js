@@ -10,7 +10,9 @@ const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
 
 const flattenResource = (resource, prefix = '') =>
   Object.entries(resource).flatMap(([name, value]) =>
-    typeof value === 'string' ? [[prefix + name, value]] : flattenResource(value, `${prefix}${name}.`),
+    typeof value === 'string'
+      ? [[prefix + name, value]]
+      : flattenResource(value, `${prefix}${name}.`),
   );
 
 const removePluralSuffix = key => key.replace(PLURAL_SUFFIX_PATTERN, '');
@@ -82,7 +84,10 @@ describe('the keys that src/ uses', () => {
   });
 
   test("errors holds exactly the server's and the app's error codes", () => {
-    const appCodes = [...listCallArguments('AppError', 0), ...listCallArguments('assignErrorCode', 1)];
+    const appCodes = [
+      ...listCallArguments('AppError', 0),
+      ...listCallArguments('assignErrorCode', 1),
+    ];
 
     expect(new Set(Object.keys(en.errors))).toEqual(
       new Set([...schemas.ErrorCode.enum, ...appCodes, 'network_error']),
@@ -96,7 +101,10 @@ describe('keys that are built from a value', () => {
 
   test.each([
     ['notices', schemas.EventType.enum],
-    ['statuses', [JobStatus, QuoteStatus, RequestStatus, ReplyStatus].flatMap(schema => schema.enum)],
+    [
+      'statuses',
+      [JobStatus, QuoteStatus, RequestStatus, ReplyStatus].flatMap(schema => schema.enum),
+    ],
     ['jobClosures', listClosedStatuses(JobStatus)],
     ['requestClosures', listClosedStatuses(RequestStatus)],
     ['trades', schemas.Trade.enum],

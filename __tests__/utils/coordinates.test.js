@@ -19,6 +19,9 @@ test.each(['-33.5, -70.25', `33°30'S 70°15'W`])('parses %p as south and west',
   expect(parseCoordinates(text)).toEqual({lat: -33.5, lng: -70.25});
 });
 
-test.each(['', '25.1124', '25,11', '90.1, 55.0', '25.0, 180.1', '25.1, 55.1, 3', 'Dubai'])('rejects %p', text => {
-  expect(parseCoordinates(text)).toBeNull();
-});
+test.each(['', '25.1124', '25,11', '90.1, 55.0', '25.0, 180.1', '25.1, 55.1, 3', 'Dubai'])(
+  'rejects %p',
+  text => {
+    expect(parseCoordinates(text)).toBeNull();
+  },
+);

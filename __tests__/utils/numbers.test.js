@@ -21,9 +21,12 @@ describe.each([
   });
 });
 
-test.each(['-5', '1e3', '1,2,3', '1.2.3', '0x10', 'Infinity', '250 AED', '.'])('%p is invalid', text => {
-  expect(parseNumber(text, 2)).toEqual({value: null, error: 'invalid'});
-});
+test.each(['-5', '1e3', '1,2,3', '1.2.3', '0x10', 'Infinity', '250 AED', '.'])(
+  '%p is invalid',
+  text => {
+    expect(parseNumber(text, 2)).toEqual({value: null, error: 'invalid'});
+  },
+);
 
 test('blank text has neither a value nor an error', () => {
   expect(parseNumber('  ', 2)).toEqual({value: null});

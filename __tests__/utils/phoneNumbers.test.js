@@ -20,10 +20,18 @@ test.each(['50123', '', 'phone', '05012345678901'])('parsePhone rejects %p', tex
   expect(parsePhone(text, 'AE')).toBeNull();
 });
 
-test.each(['call 0501234567', 'WhatsApp +971 50 123 4567.', 'اتصل على ٠٥٠١٢٣٤٥٦٧'])('containsPhone finds a number in %p', text => {
+test.each([
+  'call 0501234567',
+  'call 050-120-4560',
+  'WhatsApp +971 50 123 4567.',
+  'اتصل على ٠٥٠١٢٣٤٥٦٧',
+])('containsPhone finds a number in %p', text => {
   expect(containsPhone(text, 'AE')).toBe(true);
 });
 
-test.each(['budget 5000-6000', 'budget 2500-3000', 'tiles 600 x 600', 'before 12/03/2027'])('containsPhone finds no number in %p', text => {
-  expect(containsPhone(text, 'AE')).toBe(false);
-});
+test.each(['budget 5000-6000', 'budget 2500-3000', 'tiles 600 x 600', 'before 12/03/2027'])(
+  'containsPhone finds no number in %p',
+  text => {
+    expect(containsPhone(text, 'AE')).toBe(false);
+  },
+);

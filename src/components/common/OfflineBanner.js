@@ -4,7 +4,10 @@ import {requestRefetch, selectIsOnline} from '~redux/connectivitySlice';
 import {formatTimestamp} from '~translations';
 import {Banner} from './Banner';
 
-/** `updatedAt` is the time at which the cached content under the banner was fetched. */
+/**
+ * `updatedAt` is the time at which the cached content under the banner was fetched. Without it there
+ * is nothing to refetch, so the banner has no action.
+ */
 export const OfflineBanner = ({updatedAt}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
@@ -24,7 +27,7 @@ export const OfflineBanner = ({updatedAt}) => {
       icon="cloud-off-outline"
       message={message}
       actionLabel={t('common.tryAgain')}
-      onAction={() => dispatch(requestRefetch())}
+      onAction={updatedAt ? () => dispatch(requestRefetch()) : null}
     />
   );
 };
