@@ -36,6 +36,7 @@ def create_app(settings: Settings, otp_sender: OtpSender, push_service: PushServ
     app = create_api(lifespan)
     app.state.settings = settings
     app.state.engine = engine
+    app.state.autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
     app.state.session_factory = session_factory
     app.state.storage = storage
     app.state.otp_sender = otp_sender

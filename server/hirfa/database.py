@@ -6,10 +6,11 @@ from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
 from functools import partial
+from typing import Any
 from uuid import UUID, uuid4
 
 import asyncpg
-from sqlalchemy import DateTime, Enum, MetaData, Numeric, Text, exc
+from sqlalchemy import DateTime, Enum, MetaData, Numeric, Result, Text, exc
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -24,6 +25,8 @@ from hirfa.errors import DatabaseUnavailableError
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+# `to_json` writes timestamps in the connection's time zone.
+SERVER_SETTINGS = {"timezone": "UTC"}
 # "Connection exception", and the shutdown codes of "operator intervention".
 CONNECTION_SQLSTATE_PREFIXES = ("08", "57P")
 NAMING_CONVENTION = {
@@ -71,7 +74,9 @@ class Entity(Base):
 async def open_connection(database_url: str) -> asyncpg.Connection:
     """Connect with asyncpg's own URL parser, which accepts libpq options such as `sslmode`."""
     try:
-        return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+        return await asyncpg.connect(
+            database_url, timeout=CONNECT_TIMEOUT_SECONDS, server_settings=SERVER_SETTINGS
+        )
     except (OSError, asyncpg.PostgresError) as error:
         raise DatabaseUnavailableError from error
 
@@ -102,6 +107,12 @@ async def open_session(database_url: str) -> AsyncIterator[AsyncSession]:
             await session.commit()
     finally:
         await engine.dispose()
+
+
+def convert_to_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
+    """Pydantic validates a `dict` about three times as fast as a `Row`."""
+    column_names = list(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
 def is_connection_error(error: Exception) -> bool:

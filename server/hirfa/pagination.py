@@ -53,11 +53,11 @@ class Page(ResponseModel, Generic[ItemT]):
 
     @classmethod
     def from_rows(cls, rows: Sequence[Any], page_query: PageQuery) -> Self:
-        items = rows[: page_query.limit]
-        next_cursor = None
+        page = cls.model_validate({"items": rows[: page_query.limit]})
         if len(rows) > page_query.limit:
-            next_cursor = encode_cursor(items[-1].created_at, items[-1].id)
-        return cls.model_validate({"items": items, "next_cursor": next_cursor})
+            last_item: Any = page.items[-1]
+            page.next_cursor = encode_cursor(last_item.created_at, last_item.id)
+        return page
 
 
 def paginate_statement(statement: Select[*ColumnTs], model: type[Entity]) -> Select[*ColumnTs]:

@@ -5,7 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, bindparam, delete, func, select
+from sqlalchemy import ColumnElement, and_, bindparam, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from hirfa.auth.models import AuthSession
@@ -18,10 +18,11 @@ from hirfa.users.models import User
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
 
-# Runs on every request, so it is built once. It also loads the user and their role profile.
-AUTH_SESSION_STATEMENT = select(AuthSession).where(
+IS_CURRENT_SESSION = and_(
     AuthSession.id == bindparam("auth_session_id"), AuthSession.expires_at > func.now()
 )
+# Runs on most requests, so it is built once. It also loads the user and their role profile.
+AUTH_SESSION_STATEMENT = select(AuthSession).where(IS_CURRENT_SESSION)
 
 
 @dataclass(frozen=True, slots=True)

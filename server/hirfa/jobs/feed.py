@@ -3,15 +3,14 @@
 The statements are built once: building them takes longer than PostgreSQL takes to run them.
 """
 
-from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, String, and_, any_, bindparam, func, or_, select, true
+from sqlalchemy import JSON, Select, String, and_, any_, bindparam, func, or_, select, true
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
+from hirfa.database import convert_to_dicts
 from hirfa.errors import NotFoundError
 from hirfa.geo import build_area_filter, build_distance_column
 from hirfa.jobs.models import HAS_OPEN_STATUS, Job
@@ -19,13 +18,20 @@ from hirfa.jobs.schemas import FeedJob
 from hirfa.pagination import ROW_LIMIT, PageQuery, paginate_statement
 from hirfa.quotes.models import Quote, QuoteStatus
 from hirfa.users.models import User
+from hirfa.users.providers import Provider
 
 TRADES = bindparam("trades", type_=ARRAY(String))
 IS_IN_SERVICE_AREA = build_area_filter(Job.approx_lat, Job.approx_lng)
+IS_OWN_QUOTE = and_(Quote.job_id == Job.id, Quote.pro_id == bindparam("pro_id"))
 
 
 def select_public_columns() -> Select[*tuple[Any, ...]]:
-    my_quote = aliased(Quote, name="my_quote")
+    my_quote = (
+        select(Quote.__table__, Quote.effective_status.label("effective_status"))
+        .where(IS_OWN_QUOTE, Quote.status != QuoteStatus.WITHDRAWN)
+        .correlate(Job)
+        .subquery("my_quote")
+    )
     return select(
         Job.id,
         Job.trade,
@@ -38,7 +44,7 @@ def select_public_columns() -> Select[*tuple[Any, ...]]:
         Job.budget_max,
         Job.currency,
         Job.urgency,
-        Job.effective_status,
+        Job.effective_status.label("effective_status"),
         Job.quote_count,
         Job.created_at,
         Job.expires_at,
@@ -47,15 +53,7 @@ def select_public_columns() -> Select[*tuple[Any, ...]]:
         Job.district,
         func.cardinality(Job.photo_keys).label("photo_count"),
         build_distance_column(Job.approx_lat, Job.approx_lng).label("distance_km"),
-        my_quote,
-    ).outerjoin_from(
-        Job,
-        my_quote,
-        and_(
-            my_quote.job_id == Job.id,
-            my_quote.pro_id == bindparam("pro_id"),
-            my_quote.status != QuoteStatus.WITHDRAWN,
-        ),
+        select(func.to_json(my_quote.table_valued(), type_=JSON)).label("my_quote"),
     )
 
 
@@ -85,7 +83,7 @@ def build_list_statement() -> Select[*tuple[Any, ...]]:
 
 def build_detail_statement() -> Select[*tuple[Any, ...]]:
     is_matching = and_(Job.trade == any_(TRADES), IS_IN_SERVICE_AREA)
-    own_quote = select(Quote.id).where(Quote.job_id == Job.id, Quote.pro_id == bindparam("pro_id"))
+    own_quote = select(Quote.id).where(IS_OWN_QUOTE)
     return select_public_columns().where(
         Job.id == bindparam("job_id"), or_(is_matching, own_quote.exists())
     )
@@ -95,21 +93,21 @@ LIST_STATEMENT = build_list_statement()
 DETAIL_STATEMENT = build_detail_statement()
 
 
-def build_pro_parameters(pro: User) -> dict[str, object]:
-    return {"pro_id": pro.id, "trades": pro.trades, **pro.get_service_area().build_parameters()}
+def build_pro_parameters(pro: Provider) -> dict[str, object]:
+    return {"pro_id": pro.id, "trades": pro.trades, **pro.service_area.build_parameters()}
 
 
 async def list_feed_jobs(
-    session: AsyncSession, page_query: PageQuery, *, pro: User
-) -> Sequence[Row[*tuple[Any, ...]]]:
+    connection: AsyncConnection, page_query: PageQuery, *, pro: Provider
+) -> list[dict[str, Any]]:
     parameters = build_pro_parameters(pro) | page_query.build_parameters()
-    result = await session.execute(LIST_STATEMENT, parameters)
-    return result.all()
+    return convert_to_dicts(await connection.execute(LIST_STATEMENT, parameters))
 
 
 async def get_feed_job(session: AsyncSession, *, job_id: UUID, pro: User) -> FeedJob:
     """Return a job that matches the pro's trades and radius, or that they have quoted on."""
-    result = await session.execute(DETAIL_STATEMENT, build_pro_parameters(pro) | {"job_id": job_id})
+    parameters = build_pro_parameters(Provider.from_user(pro)) | {"job_id": job_id}
+    result = await session.execute(DETAIL_STATEMENT, parameters)
     row = result.one_or_none()
     if row is None:
         raise NotFoundError("Job")

@@ -3,9 +3,14 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path, Response, status
 
-from hirfa.auth.dependencies import CurrentAuthSession, CurrentClient, CurrentPro
+from hirfa.auth.dependencies import (
+    CurrentAuthSession,
+    CurrentClient,
+    CurrentPro,
+    CurrentProProvider,
+)
 from hirfa.contacts import ContactReveal
-from hirfa.dependencies import AppSettings, DatabaseSession, IdempotencyKey, PathId
+from hirfa.dependencies import AppSettings, DatabaseSession, IdempotencyKey, PathId, ReadConnection
 from hirfa.jobs import contact, feed, lifecycle, service
 from hirfa.jobs.schemas import FeedJob, FeedJobPage, HireInput, JobInput, OwnerJob, OwnerJobPage
 from hirfa.pagination import Pagination
@@ -15,9 +20,9 @@ router = APIRouter(tags=["jobs"])
 
 @router.get("/feed")
 async def list_feed_jobs(
-    session: DatabaseSession, pro: CurrentPro, page_query: Pagination
+    connection: ReadConnection, pro: CurrentProProvider, page_query: Pagination
 ) -> FeedJobPage:
-    rows = await feed.list_feed_jobs(session, page_query, pro=pro)
+    rows = await feed.list_feed_jobs(connection, page_query, pro=pro)
     return FeedJobPage.from_rows(rows, page_query)
 
 

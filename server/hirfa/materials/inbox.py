@@ -1,13 +1,12 @@
 """A shop's view of material requests: public columns only, matched by radius alone."""
 
-from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, and_, bindparam, func, or_, select
-from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
+from sqlalchemy import JSON, Select, and_, bindparam, func, or_, select
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
+from hirfa.database import convert_to_dicts
 from hirfa.errors import NotFoundError
 from hirfa.geo import build_area_filter, build_distance_column
 from hirfa.materials.models import HAS_OPEN_STATUS, MaterialRequest
@@ -15,12 +14,21 @@ from hirfa.materials.schemas import InboxRequest
 from hirfa.pagination import PageQuery, paginate_statement
 from hirfa.replies.models import ReplyStatus, ShopReply
 from hirfa.users.models import User
+from hirfa.users.providers import Provider
 
 IS_IN_SERVICE_AREA = build_area_filter(MaterialRequest.approx_lat, MaterialRequest.approx_lng)
+IS_OWN_REPLY = and_(
+    ShopReply.request_id == MaterialRequest.id, ShopReply.shop_id == bindparam("shop_id")
+)
 
 
 def select_public_columns() -> Select[*tuple[Any, ...]]:
-    my_reply = aliased(ShopReply, name="my_reply")
+    my_reply = (
+        select(ShopReply.__table__, ShopReply.effective_status.label("effective_status"))
+        .where(IS_OWN_REPLY, ShopReply.status != ReplyStatus.WITHDRAWN)
+        .correlate(MaterialRequest)
+        .subquery("my_reply")
+    )
     distance = build_distance_column(MaterialRequest.approx_lat, MaterialRequest.approx_lng)
     return select(
         MaterialRequest.id,
@@ -28,7 +36,7 @@ def select_public_columns() -> Select[*tuple[Any, ...]]:
         MaterialRequest.photo_keys,
         MaterialRequest.currency,
         MaterialRequest.needed_by,
-        MaterialRequest.effective_status,
+        MaterialRequest.effective_status.label("effective_status"),
         MaterialRequest.reply_count,
         MaterialRequest.created_at,
         MaterialRequest.expires_at,
@@ -37,15 +45,7 @@ def select_public_columns() -> Select[*tuple[Any, ...]]:
         MaterialRequest.district,
         func.cardinality(MaterialRequest.photo_keys).label("photo_count"),
         distance.label("distance_km"),
-        my_reply,
-    ).outerjoin_from(
-        MaterialRequest,
-        my_reply,
-        and_(
-            my_reply.request_id == MaterialRequest.id,
-            my_reply.shop_id == bindparam("shop_id"),
-            my_reply.status != ReplyStatus.WITHDRAWN,
-        ),
+        select(func.to_json(my_reply.table_valued(), type_=JSON)).label("my_reply"),
     )
 
 
@@ -63,9 +63,7 @@ def build_list_statement() -> Select[*tuple[Any, ...]]:
 
 
 def build_detail_statement() -> Select[*tuple[Any, ...]]:
-    own_reply = select(ShopReply.id).where(
-        ShopReply.request_id == MaterialRequest.id, ShopReply.shop_id == bindparam("shop_id")
-    )
+    own_reply = select(ShopReply.id).where(IS_OWN_REPLY)
     return select_public_columns().where(
         MaterialRequest.id == bindparam("request_id"), or_(IS_IN_SERVICE_AREA, own_reply.exists())
     )
@@ -75,21 +73,20 @@ LIST_STATEMENT = build_list_statement()
 DETAIL_STATEMENT = build_detail_statement()
 
 
-def build_shop_parameters(shop: User) -> dict[str, object]:
-    return {"shop_id": shop.id, **shop.get_service_area().build_parameters()}
+def build_shop_parameters(shop: Provider) -> dict[str, object]:
+    return {"shop_id": shop.id, **shop.service_area.build_parameters()}
 
 
 async def list_inbox_requests(
-    session: AsyncSession, page_query: PageQuery, *, shop: User
-) -> Sequence[Row[*tuple[Any, ...]]]:
+    connection: AsyncConnection, page_query: PageQuery, *, shop: Provider
+) -> list[dict[str, Any]]:
     parameters = build_shop_parameters(shop) | page_query.build_parameters()
-    result = await session.execute(LIST_STATEMENT, parameters)
-    return result.all()
+    return convert_to_dicts(await connection.execute(LIST_STATEMENT, parameters))
 
 
 async def get_inbox_request(session: AsyncSession, *, request_id: UUID, shop: User) -> InboxRequest:
     """Return a request within the shop's radius, or one that the shop has replied to."""
-    parameters = build_shop_parameters(shop) | {"request_id": request_id}
+    parameters = build_shop_parameters(Provider.from_user(shop)) | {"request_id": request_id}
     result = await session.execute(DETAIL_STATEMENT, parameters)
     row = result.one_or_none()
     if row is None:

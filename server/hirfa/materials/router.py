@@ -3,9 +3,14 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path, Response, status
 
-from hirfa.auth.dependencies import CurrentAuthSession, CurrentRequester, CurrentShop
+from hirfa.auth.dependencies import (
+    CurrentAuthSession,
+    CurrentRequester,
+    CurrentShop,
+    CurrentShopProvider,
+)
 from hirfa.contacts import ContactReveal
-from hirfa.dependencies import AppSettings, DatabaseSession, IdempotencyKey, PathId
+from hirfa.dependencies import AppSettings, DatabaseSession, IdempotencyKey, PathId, ReadConnection
 from hirfa.materials import contact, inbox, lifecycle, service
 from hirfa.materials.schemas import (
     AcceptInput,
@@ -22,9 +27,9 @@ router = APIRouter(tags=["materials"])
 
 @router.get("/inbox")
 async def list_inbox_requests(
-    session: DatabaseSession, shop: CurrentShop, page_query: Pagination
+    connection: ReadConnection, shop: CurrentShopProvider, page_query: Pagination
 ) -> InboxRequestPage:
-    rows = await inbox.list_inbox_requests(session, page_query, shop=shop)
+    rows = await inbox.list_inbox_requests(connection, page_query, shop=shop)
     return InboxRequestPage.from_rows(rows, page_query)
 
 
