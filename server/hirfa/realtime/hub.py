@@ -53,14 +53,18 @@ class SocketHub:
     async def dispatch_message(self, message: ChannelMessage) -> None:
         match message:
             case UserEvent():
-                self.deliver_notice(message.notice, self.list_user_connections(message.user_id))
+                await self.deliver_notice(
+                    message.notice, self.list_user_connections(message.user_id)
+                )
             case NewWorkEvent():
-                self.deliver_notice(message.notice, self.list_matching_connections(message))
+                await self.deliver_notice(
+                    message.notice, self.iterate_matching_connections(message)
+                )
             case AccountChange():
                 for connection in self.list_user_connections(message.user_id):
                     await self.load_subscription(connection)
 
-    def deliver_notice(self, notice: Notice, connections: Iterable[SocketConnection]) -> None:
+    async def deliver_notice(self, notice: Notice, connections: Iterable[SocketConnection]) -> None:
         event = notice.model_dump(
             mode="json", by_alias=True, include=EVENT_FIELDS, exclude_none=True
         )
@@ -71,6 +75,9 @@ class SocketHub:
             connection.enqueue_message(event)
             if subscription.push_token and subscription.is_push_enabled(notice.type):
                 self.push_service.send_notice(connection, subscription.push_token, notice)
+            # Send to one socket per event loop iteration. Sending to thousands in a single
+            # iteration would delay every request of this process.
+            await asyncio.sleep(0)
 
     def close_connections(self) -> None:
         for connection in chain.from_iterable(self.connections_by_user.values()):
@@ -79,9 +86,8 @@ class SocketHub:
     def list_user_connections(self, user_id: UUID) -> list[SocketConnection]:
         return list(self.connections_by_user.get(user_id, ()))
 
-    def list_matching_connections(self, event: NewWorkEvent) -> list[SocketConnection]:
-        return [
-            connection
-            for connection in chain.from_iterable(self.connections_by_user.values())
-            if connection.subscription and connection.subscription.matches_new_work(event)
-        ]
+    def iterate_matching_connections(self, event: NewWorkEvent) -> Iterator[SocketConnection]:
+        # A copy, because sockets open and close while the caller iterates.
+        for connection in list(chain.from_iterable(self.connections_by_user.values())):
+            if connection.subscription and connection.subscription.matches_new_work(event):
+                yield connection
