@@ -30,8 +30,8 @@ from hirfa.users.locking import lock_user
 UPLOAD_LIMIT = RateLimit(200, timedelta(days=1), ErrorCode.UPLOAD_LIMIT_REACHED)
 DELETION_BATCH_SIZE = 1000
 
-# A decoded image takes up to 256 MB, so the worker count bounds the memory of the process.
-conversion_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="media")
+# Decoding a 12 MP WebP image takes about 200 MB, so a process converts one upload at a time.
+conversion_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="media")
 
 
 @dataclass(frozen=True)
