@@ -36,8 +36,8 @@ class Notification(Entity):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     type: Mapped[EventType] = mapped_column(build_enum_type(EventType))
-    job_id: Mapped[UUID | None] = mapped_column(ForeignKey("jobs.id"))
-    request_id: Mapped[UUID | None] = mapped_column(ForeignKey("material_requests.id"))
+    job_id: Mapped[UUID | None] = mapped_column(ForeignKey("jobs.id"), index=True)
+    request_id: Mapped[UUID | None] = mapped_column(ForeignKey("material_requests.id"), index=True)
     subject: Mapped[str]
     amount: Mapped[Decimal | None]
     currency: Mapped[str | None]

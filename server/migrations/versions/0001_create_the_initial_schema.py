@@ -411,6 +411,10 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
+    op.create_index(op.f("ix_notifications_job_id"), "notifications", ["job_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_request_id"), "notifications", ["request_id"], unique=False
+    )
     op.create_index(
         "ix_notifications_unread",
         "notifications",
