@@ -1,3 +1,7 @@
+const {availableParallelism} = require('node:os');
+
+const MAX_WORKER_COUNT = 4;
+
 const untranspiledPackages = [
   '(jest-)?react-native.*',
   '@react-native.*',
@@ -9,6 +13,8 @@ const untranspiledPackages = [
 ];
 
 module.exports = {
+  // Jest's default gives a two-core machine a single worker.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/dev'],

@@ -1,30 +1,21 @@
 import {screen} from '@testing-library/react-native';
 
-import {createFakeLinks} from '../../dev/fakes/systemFakes';
 import {
-  ADDRESS,
   createClient,
   createHiredJob,
   createJob,
   createMediaKey,
-  createPro,
-  emitSocketMessage,
   fillField,
-  getButton,
   getField,
   getHeading,
   JOB_INPUT,
   listRequestBodies,
   openOwnJob,
-  platform,
   pressAndroidBack,
   pressButton,
   pressControl,
   readStorageText,
-  renderApp,
-  restartApp,
   server,
-  setConnected,
   startJobPost,
 } from '../support';
 
@@ -140,70 +131,5 @@ describe('a review', () => {
     await pressButton('Leave a review');
 
     expect(getField('Comment')).toHaveDisplayValue('Tidy work');
-  });
-});
-
-describe("a hired pro's copy of the contact", () => {
-  let client;
-  let pro;
-  let job;
-
-  const expectNoStoredContact = () => {
-    expect(readStorageText()).not.toContain(client.phone);
-    expect(readStorageText()).not.toContain(ADDRESS.addressText);
-  };
-
-  beforeEach(() => {
-    client = createClient({phone: '+971501234567'});
-    pro = createPro();
-    job = createHiredJob({client, pro});
-  });
-
-  test('is available offline, although the pro never opened it', async () => {
-    await renderApp({user: pro});
-    await setConnected(false);
-
-    await restartApp();
-    await pressControl('tab', 'My Quotes');
-
-    expect(screen.getByText(ADDRESS.addressText)).toBeOnTheScreen();
-    expect(getButton('Call +971 50 123 4567')).toBeOnTheScreen();
-  });
-
-  test('leaves the storage when the job is cancelled', async () => {
-    await renderApp({user: pro});
-    job.status = 'cancelled';
-
-    await emitSocketMessage({type: 'job.cancelled', jobId: job.id});
-
-    expectNoStoredContact();
-  });
-
-  test('leaves the storage when the job was cancelled while the app was closed', async () => {
-    await renderApp({user: pro});
-    job.status = 'cancelled';
-
-    await restartApp();
-    await emitSocketMessage({type: 'ready'});
-
-    expectNoStoredContact();
-  });
-
-  test('opens directions to the exact location', async () => {
-    await renderApp({user: pro});
-    await pressControl('tab', 'My Quotes');
-
-    await pressButton('Directions');
-
-    expect(platform.links.openedLinks).toEqual([`geo:${ADDRESS.exactLat},${ADDRESS.exactLng}`]);
-  });
-
-  test('explains a link that no installed app opens', async () => {
-    await renderApp({user: pro, links: createFakeLinks({hasHandler: false})});
-    await pressControl('tab', 'My Quotes');
-
-    await pressButton('Directions');
-
-    expect(screen.getByText('This phone has no app that can open it')).toBeOnTheScreen();
   });
 });

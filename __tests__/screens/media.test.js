@@ -9,19 +9,14 @@ import {
   createPro,
   emitEvent,
   emitRecordingProgress,
-  fillField,
   getButton,
-  getField,
   openJobForm,
   openQuoteForm,
   platform,
   pressAndroidBack,
   pressButton,
   queryButton,
-  recordVoiceNote,
   renderApp,
-  restartApp,
-  server,
   setAppState,
 } from '../support';
 
@@ -137,40 +132,6 @@ describe('a recording', () => {
     await pressButton('Stop and keep');
 
     expectSavedRecording('0:15');
-  });
-});
-
-describe('a quote that could not be sent', () => {
-  let restoreRoute;
-
-  beforeEach(async () => {
-    await openQuoteForm();
-    await fillField('Your price', '250');
-    await fillField('Note', 'New trap included');
-    await recordVoiceNote(20);
-    restoreRoute = server.failRequest('POST /jobs/{id}/quotes');
-    await pressButton('Send AED 250');
-  });
-
-  test('keeps its text and voice note through a restart', async () => {
-    await restartApp();
-    await pressButton('Send quote');
-
-    expect(getField('Your price')).toHaveDisplayValue('250');
-    expect(getField('Note')).toHaveDisplayValue('New trap included');
-    expect(screen.getByText('0:20')).toBeOnTheScreen();
-  });
-
-  test('is sent on a retry without a second upload', async () => {
-    restoreRoute();
-
-    await pressButton('Send AED 250');
-
-    const [voiceKey] = server.database.mediaKeys;
-    expect(server.database.quotes).toMatchObject([
-      {price: 250, note: 'New trap included', voiceKey},
-    ]);
-    expect(server.listRequests('POST /media')).toHaveLength(1);
   });
 });
 

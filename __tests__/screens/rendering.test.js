@@ -61,10 +61,10 @@ describe('a keystroke', () => {
   });
 });
 
-test('playback progress renders only the player', async () => {
+test.each([3, 50])('playback among %i quotes renders only the player', async quoteCount => {
   const job = createJob();
   createQuote(job, createPro(), {voiceKey: createMediaKey('m4a')});
-  createQuote(job, createPro());
+  Array.from({length: quoteCount - 1}, () => createQuote(job));
   await openOwnJob(job);
   await pressButton('Play voice note');
 

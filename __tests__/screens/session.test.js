@@ -104,6 +104,15 @@ test('sign-out ends the server session, the socket and the push registration', a
   expect(platform.pushService.isRegistered).toBe(false);
 });
 
+test('sign-out clears the downloaded photos', async () => {
+  const clearImageCache = jest.fn(async () => {});
+  await renderApp({user: createClient(), clearImageCache});
+
+  await signOut();
+
+  expect(clearImageCache).toHaveBeenCalledTimes(1);
+});
+
 describe('a late response to the previous account', () => {
   test.each(['GET /jobs', 'GET /me', 'PATCH /me'])('is discarded: %s', async route => {
     const previousClient = createClient();
