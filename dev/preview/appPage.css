@@ -67,3 +67,12 @@ textarea {
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+/* A phone aligns text to the start of the layout; a browser, to the start of the text's own script. */
+html[dir='ltr'] div[dir='auto'] {
+  text-align: left;
+}
+
+html[dir='rtl'] div[dir='auto'] {
+  text-align: right;
+}

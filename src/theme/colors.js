@@ -7,9 +7,6 @@ const fixedColors = {
   star: '#D97A0B',
   backdrop: 'rgba(6, 16, 28, 0.6)',
   mediaBackground: '#06101C',
-  // Map tiles are light in both colour schemes.
-  mapMarker: '#0F3557',
-  mapArea: 'rgba(15, 53, 87, 0.16)',
 };
 
 export const palettes = {
@@ -32,6 +29,8 @@ export const palettes = {
     successTint: '#E3F5EC',
     danger: '#C0262D',
     dangerTint: '#FDEBEC',
+    mapMarker: '#0F3557',
+    mapArea: 'rgba(15, 53, 87, 0.16)',
   },
   dark: {
     ...fixedColors,
@@ -52,6 +51,8 @@ export const palettes = {
     successTint: '#12352A',
     danger: '#FF9A9E',
     dangerTint: '#41202A',
+    mapMarker: '#F5A249',
+    mapArea: 'rgba(245, 162, 73, 0.18)',
   },
 };
 

@@ -24,7 +24,7 @@ export const textVariants = {
   badge: {fontSize: 12, lineHeight: 18, weight: 'semibold'},
 };
 
-/** Below this ratio of line height to font size, Arabic and Urdu letters are clipped. */
-export const ARABIC_LINE_HEIGHT_RATIO = 1.5;
+/** Below this ratio of line height to font size, the dots under a final yeh (U+064A) are clipped. */
+export const ARABIC_LINE_HEIGHT_RATIO = 1.7;
 
 export const MAX_FONT_SCALE = 2;

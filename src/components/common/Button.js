@@ -1,6 +1,6 @@
 import {ActivityIndicator} from 'react-native';
 import {createStyles, useColors} from '~context/ThemeContext';
-import {opacities, radii, sizes, spacing} from '~theme';
+import {radii, sizes, spacing} from '~theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
@@ -26,7 +26,7 @@ export const Button = ({
 }) => {
   const styles = useStyles();
   const colors = useColors();
-  const labelColor = LABEL_COLORS[variant];
+  const labelColor = isDisabled ? 'textSecondary' : LABEL_COLORS[variant];
 
   return (
     <Touchable
@@ -68,9 +68,9 @@ const useStyles = createStyles(colors => ({
   regular: {minHeight: sizes.control},
   accent: {backgroundColor: colors.accent},
   primary: {backgroundColor: colors.primary},
-  outline: {borderColor: colors.inputBorder, borderWidth: 1},
+  outline: {backgroundColor: colors.surface, borderColor: colors.inputBorder, borderWidth: 1},
   danger: {backgroundColor: colors.dangerTint},
   link: {paddingHorizontal: 0},
-  disabled: {opacity: opacities.disabled},
+  disabled: {backgroundColor: colors.surfaceTint},
   label: {flexShrink: 1},
 }));

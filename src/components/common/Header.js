@@ -5,6 +5,7 @@ import {radii, sizes, spacing} from '~theme';
 import {IconButton} from './IconButton';
 import {Column, Row} from './Layout';
 import {Text} from './Text';
+import {UserText} from './UserText';
 
 export const Header = ({title, subtitle, onBack, actions}) => {
   const {t} = useTranslation();
@@ -21,9 +22,9 @@ export const Header = ({title, subtitle, onBack, actions}) => {
           {title}
         </Text>
         {subtitle && (
-          <Text variant="caption" color="onBrandSecondary" numberOfLines={1}>
+          <UserText variant="caption" color="onBrandSecondary" numberOfLines={1}>
             {subtitle}
-          </Text>
+          </UserText>
         )}
       </Column>
       {actions}

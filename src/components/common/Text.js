@@ -30,7 +30,7 @@ export const Text = ({
     color: colors[color],
     fontFamily: fontFamilies[isArabicScript ? 'arabic' : 'latin'][weight],
     fontSize,
-    lineHeight: isArabicScript ? Math.ceil(fontSize * ARABIC_LINE_HEIGHT_RATIO) : lineHeight,
+    lineHeight: isArabicScript ? Math.round(fontSize * ARABIC_LINE_HEIGHT_RATIO) : lineHeight,
     textAlign: isCentered ? 'center' : START_ALIGNMENT,
     writingDirection: direction,
   };

@@ -1,8 +1,9 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {AccessibilityInfo} from 'react-native';
 import Animated, {FadeInUp, FadeOutUp} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
+import {createStyles} from '~context/ThemeContext';
 import {useOpenPost} from '~hooks/useOpenPost';
 import {dismissToast, selectToast} from '~redux/toastSlice';
 import {shadows, spacing, TRANSITION_DURATION_MS} from '~theme';
@@ -16,6 +17,7 @@ const VISIBLE_DURATION_MS = 3500;
 
 /** Shows the current toast. One without a `target` lets touches through to the header under it. */
 export const Toast = () => {
+  const styles = useStyles();
   const openPost = useOpenPost();
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
@@ -63,13 +65,15 @@ export const Toast = () => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(colors => ({
   container: {end: spacing.md, position: 'absolute', start: spacing.md},
   passThrough: {pointerEvents: 'none'},
   card: {
     alignItems: 'center',
+    borderColor: colors.track,
     boxShadow: shadows.floating,
     flexDirection: 'row',
-    padding: spacing.sm,
+    padding: spacing.xs,
+    paddingEnd: spacing.md,
   },
-});
+}));

@@ -5,7 +5,6 @@ import {useDraftForm} from '~hooks/useDraftForm';
 import {useDraftSubmit} from '~hooks/useDraftSubmit';
 import {useFeedJob} from '~hooks/usePostQueries';
 import {useSendQuoteMutation} from '~services/quotesApi';
-import {isolateText} from '~translations';
 import {QuoteFields} from './components/QuoteFields';
 import {buildQuoteBody, getQuoteValues} from './quoteForm';
 import {formatJobClosure} from './quoteFormat';
@@ -22,7 +21,7 @@ const QuoteForm = ({job}) => {
   return (
     <OfferFormScreen
       title={job.myQuote?.status === 'sent' ? t('quote.edit') : t('quote.send')}
-      subtitle={isolateText(job.title)}
+      subtitle={job.title}
       draft={draft}
       submission={submission}
       submitLabel={t('quote.send')}

@@ -6,13 +6,9 @@ import {useDraftForm} from '~hooks/useDraftForm';
 import {useDraftSubmit} from '~hooks/useDraftSubmit';
 import {useInboxRequest} from '~hooks/usePostQueries';
 import {RequestItems} from '~screens/materials/components/RequestItems';
-import {
-  formatRequestSize,
-  formatRequestTitle,
-  formatRequestClosure,
-} from '~screens/materials/requestFormat';
+import {formatRequestTitle, formatRequestClosure} from '~screens/materials/requestFormat';
 import {useSendReplyMutation} from '~services/repliesApi';
-import {formatFieldNumber, isolateText, joinFacts} from '~translations';
+import {formatFieldNumber} from '~translations';
 import {readNumber} from '~utils/numbers';
 import {trimToNull} from '~utils/text';
 import {DeliveryTimeField} from './components/DeliveryTimeField';
@@ -48,7 +44,7 @@ const ReplyForm = ({request}) => {
   return (
     <OfferFormScreen
       title={request.myReply?.status === 'sent' ? t('reply.edit') : t('reply.send')}
-      subtitle={joinFacts(formatRequestSize(request), isolateText(formatRequestTitle(request)))}
+      subtitle={formatRequestTitle(request)}
       draft={draft}
       submission={submission}
       submitLabel={t('reply.send')}
