@@ -11,6 +11,7 @@ export const sizes = {
   avatarLarge: 72,
   progressTrack: 4,
   mapPreview: 140,
+  illustrationSmall: 72,
   illustration: 160,
 };
 

@@ -1,4 +1,5 @@
 import {createStyles} from '~context/ThemeContext';
+import {useIsNarrowLayout} from '~hooks/useIsNarrowLayout';
 import {radii, spacing} from '~theme';
 import {Icon} from './Icon';
 import {Row} from './Layout';
@@ -13,9 +14,11 @@ import {Touchable} from './Touchable';
  */
 export const ChipGroup = ({label, options, value, onChange, isDense = false, isInline = false}) => {
   const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
+  const hasDenseChips = isDense || (isNarrowLayout && !isInline);
 
   return (
-    <Row isWrapping gap={isDense ? 'xs' : 'sm'} role="radiogroup" aria-label={label}>
+    <Row isWrapping gap={hasDenseChips ? 'xs' : 'sm'} role="radiogroup" aria-label={label}>
       {options.map(option => {
         const isSelected = option.value === value;
         const color = isSelected ? 'onPrimary' : 'text';
@@ -29,11 +32,11 @@ export const ChipGroup = ({label, options, value, onChange, isDense = false, isI
             style={[
               styles.chip,
               !isInline && styles.growingChip,
-              isDense && styles.denseChip,
+              hasDenseChips && styles.denseChip,
               isSelected && styles.selectedChip,
             ]}>
             {option.icon && <Icon name={option.icon} color={color} />}
-            <Text variant={isDense ? 'caption' : 'label'} weight="medium" color={color}>
+            <Text variant={hasDenseChips ? 'caption' : 'label'} weight="medium" color={color}>
               {option.label}
             </Text>
           </Touchable>

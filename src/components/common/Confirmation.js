@@ -1,4 +1,6 @@
+import {StyleSheet} from 'react-native';
 import {useAsyncAction} from '~hooks/useAsyncAction';
+import {spacing} from '~theme';
 import {ErrorBanner} from './Banner';
 import {Button} from './Button';
 import {SheetTitle} from './Sheet';
@@ -19,7 +21,9 @@ export const Confirmation = ({
   return (
     <>
       <SheetTitle>{title}</SheetTitle>
-      <Text color="textSecondary">{message}</Text>
+      <Text color="textSecondary" style={styles.message}>
+        {message}
+      </Text>
       <ErrorBanner error={error} />
       <Button
         variant={isDestructive ? 'danger' : 'accent'}
@@ -31,3 +35,5 @@ export const Confirmation = ({
     </>
   );
 };
+
+const styles = StyleSheet.create({message: {marginBottom: spacing.sm}});

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useIsShortLayout} from '~hooks/useIsShortLayout';
 import {spacing} from '~theme';
 import {formatError} from '~translations';
 import {Button} from './Button';
@@ -7,22 +8,32 @@ import {Illustration} from './Illustration';
 import {Column} from './Layout';
 import {Text} from './Text';
 
-export const EmptyState = ({illustration, title, message, actionLabel, onAction}) => (
-  <Column gap="lg" style={styles.container}>
-    <Illustration name={illustration} />
-    <Column gap="sm">
-      <Text isCentered role="heading" variant="title">
-        {title}
-      </Text>
-      <Text isCentered color="textSecondary">
-        {message}
-      </Text>
+export const EmptyState = ({illustration, title, message, actionLabel, onAction}) => {
+  const isShortLayout = useIsShortLayout();
+
+  return (
+    <Column style={[styles.container, isShortLayout && styles.compact]}>
+      <Illustration name={illustration} isSmall={isShortLayout} />
+      <Column gap="sm">
+        <Text isCentered role="heading" variant="title">
+          {title}
+        </Text>
+        <Text isCentered color="textSecondary">
+          {message}
+        </Text>
+      </Column>
+      {onAction && (
+        <Button
+          variant="primary"
+          isCompact={isShortLayout}
+          label={actionLabel}
+          onPress={onAction}
+          style={styles.action}
+        />
+      )}
     </Column>
-    {onAction && (
-      <Button variant="primary" label={actionLabel} onPress={onAction} style={styles.action} />
-    )}
-  </Column>
-);
+  );
+};
 
 export const ErrorState = ({error, onRetry}) => {
   const {t} = useTranslation();
@@ -38,6 +49,13 @@ export const ErrorState = ({error, onRetry}) => {
 };
 
 const styles = StyleSheet.create({
-  container: {alignItems: 'center', flexGrow: 1, justifyContent: 'center', padding: spacing.lg},
+  container: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: spacing.lg,
+    justifyContent: 'center',
+    padding: spacing.lg,
+  },
+  compact: {gap: spacing.sm, padding: 0},
   action: {paddingHorizontal: spacing.xxl},
 });

@@ -74,13 +74,14 @@ const ILLUSTRATIONS = {
 };
 
 /** @param {{name: keyof ILLUSTRATIONS}} props */
-export const Illustration = ({name}) => {
+export const Illustration = ({name, isSmall}) => {
   const colors = useColors();
   const {Shape, icon} = ILLUSTRATIONS[name];
+  const size = isSmall ? sizes.illustrationSmall : sizes.illustration;
 
   return (
     <View aria-hidden>
-      <Svg width={sizes.illustration} height={sizes.illustration} viewBox="0 0 160 160">
+      <Svg width={size} height={size} viewBox="0 0 160 160">
         <Circle cx={80} cy={80} r={80} fill={colors.surfaceTint} />
         <G
           fill={colors.surface}
@@ -91,9 +92,11 @@ export const Illustration = ({name}) => {
           <Shape colors={colors} />
         </G>
       </Svg>
-      <View style={[styles.badge, {backgroundColor: colors.accent}]}>
-        <Icon name={icon} size={sizes.iconLarge} color="onAccent" />
-      </View>
+      {!isSmall && (
+        <View style={[styles.badge, {backgroundColor: colors.accent}]}>
+          <Icon name={icon} size={sizes.iconLarge} color="onAccent" />
+        </View>
+      )}
     </View>
   );
 };

@@ -1,7 +1,9 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, RefreshControl} from 'react-native';
+import {useSelector} from 'react-redux';
 import {useQueryRefresh} from '~hooks/useQueryRefresh';
+import {selectIsOnline} from '~redux/connectivitySlice';
 import {flattenPages} from '~services/pagination';
 import {Button} from './Button';
 import {ErrorState} from './EmptyState';
@@ -13,6 +15,7 @@ import {Skeleton} from './Skeleton';
 /** Renders an infinite query in each of its states. `header` stays above the items. */
 export const PaginatedList = ({query, header, emptyState, renderItem, bottomSpace}) => {
   const {t} = useTranslation();
+  const isOnline = useSelector(selectIsOnline);
   const refreshProps = useQueryRefresh(query);
   const {currentData, error, isFetching, hasNextPage} = query;
   const items = useMemo(() => flattenPages(currentData), [currentData]);
@@ -33,6 +36,13 @@ export const PaginatedList = ({query, header, emptyState, renderItem, bottomSpac
     }
   };
 
+  const listHeader = (
+    <Column gap="md">
+      {currentData && <OfflineBanner updatedAt={query.fulfilledTimeStamp} />}
+      {header}
+    </Column>
+  );
+
   return (
     <FlatList
       data={items}
@@ -43,12 +53,7 @@ export const PaginatedList = ({query, header, emptyState, renderItem, bottomSpac
       onEndReached={loadNextPage}
       refreshControl={<RefreshControl {...refreshProps} />}
       ListEmptyComponent={renderPlaceholder()}
-      ListHeaderComponent={
-        <Column gap="md">
-          {currentData && <OfflineBanner updatedAt={query.fulfilledTimeStamp} />}
-          {header}
-        </Column>
-      }
+      ListHeaderComponent={isOnline && !header ? null : listHeader}
       ListFooterComponent={
         <Column style={{paddingBottom: bottomSpace}}>
           {hasNextPage && (

@@ -1,9 +1,11 @@
+import {StyleSheet} from 'react-native';
 import {Row} from './Layout';
 import {Text} from './Text';
 
+/** The label wraps first. A value that leaves it too little room moves to its own line. */
 export const ValueRow = ({label, value, color, isTotal = false}) => (
-  <Row accessible isSpread isWrapping gap="xs">
-    <Text color={color} weight={isTotal ? 'semibold' : 'regular'}>
+  <Row accessible isWrapping gap="xs" style={styles.row}>
+    <Text color={color} weight={isTotal ? 'semibold' : 'regular'} style={styles.label}>
       {label}
     </Text>
     <Text color={color} variant={isTotal ? 'title' : 'body'} weight={isTotal ? 'bold' : 'semibold'}>
@@ -11,3 +13,8 @@ export const ValueRow = ({label, value, color, isTotal = false}) => (
     </Text>
   </Row>
 );
+
+const styles = StyleSheet.create({
+  row: {justifyContent: 'flex-end'},
+  label: {flexBasis: '40%', flexGrow: 1},
+});

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {ChipGroup, Column, Row, Text, Touchable} from '~components/common';
 import {useAnnouncement} from '~hooks/useAnnouncement';
+import {sizes, spacing} from '~theme';
 import {ComparisonTable} from './ComparisonTable';
 import {useColumnOrder} from './useColumnOrder';
 
@@ -40,7 +41,7 @@ export const Comparison = ({title, offers, sortOptions, ...tableProps}) => {
   return (
     <>
       {/* The announcement fits in this row, so it does not push the table down. */}
-      <Row>
+      <Row style={styles.titleRow}>
         <Column isFlexible>
           {announcement ? (
             <Touchable onPress={() => sortTable(sortKey)}>
@@ -53,17 +54,22 @@ export const Comparison = ({title, offers, sortOptions, ...tableProps}) => {
             heading
           )}
         </Column>
-        <ChipGroup
-          isInline
-          label={t('comparison.sortBy')}
-          options={chipOptions}
-          value={sortKey}
-          onChange={sortTable}
-        />
+        {offers.length > 1 && (
+          <ChipGroup
+            isInline
+            label={t('comparison.sortBy')}
+            options={chipOptions}
+            value={sortKey}
+            onChange={sortTable}
+          />
+        )}
       </Row>
       <ComparisonTable key={sortCount} offers={orderedOffers} {...tableProps} />
     </>
   );
 };
 
-const styles = StyleSheet.create({link: {textDecorationLine: 'underline'}});
+const styles = StyleSheet.create({
+  titleRow: {minHeight: sizes.touchTarget},
+  link: {marginTop: -spacing.xs, textDecorationLine: 'underline'},
+});

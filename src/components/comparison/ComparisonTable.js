@@ -16,16 +16,18 @@ import {useTableMetrics} from './useTableMetrics';
  * @property {(offer: Offer) => string} [getText] Shown unless there is a `Cell`, and read by screen
  *   readers. A row without it has controls that screen readers reach one by one.
  * @property {(offer: Offer) => number | null} [getScore] See `ranking.js`.
+ * @property {(offer: Offer) => boolean} [isWarning] Shows the text in the danger colour.
  * @property {import('react').ComponentType<{offer: Offer, isBest: boolean}>} [Cell]
  * @property {boolean} [isTall]
  */
 
 const ACTION_ROW = {isTall: true};
 
-const FactCell = ({row: {label, getText, Cell}, offer, isBest, height}) => {
+const FactCell = ({row: {label, getText, isWarning, Cell}, offer, isBest, height}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const text = getText?.(offer);
+  const textColor = isWarning?.(offer) ? 'danger' : 'text';
 
   return (
     <View
@@ -35,7 +37,7 @@ const FactCell = ({row: {label, getText, Cell}, offer, isBest, height}) => {
       {Cell ? (
         <Cell offer={offer} isBest={isBest} />
       ) : (
-        <Text isCentered variant="caption" weight="medium" color={isBest ? 'success' : 'text'}>
+        <Text isCentered variant="caption" weight="medium" color={isBest ? 'success' : textColor}>
           {text}
         </Text>
       )}
@@ -150,9 +152,8 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     flexGrow: 1,
     gap: spacing.xxs,
-    paddingBottom: spacing.sm,
-    paddingHorizontal: spacing.xxs,
-    paddingTop: spacing.md,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   cell: {
     alignItems: 'center',

@@ -13,7 +13,9 @@ export const ProviderHeading = ({offer, trailing}) => {
       <Avatar userId={offer.providerId} name={offer.name} />
       <Column isFlexible>
         <Row gap="xs">
-          <UserText variant="heading">{formatName(offer.name)}</UserText>
+          <UserText variant="heading" numberOfLines={2}>
+            {formatName(offer.name)}
+          </UserText>
           {offer.isVerified && (
             <View accessible role="img" aria-label={t('pro.licenceVerified')}>
               <Icon name="check-decagram" size={sizes.iconSmall} color="success" />

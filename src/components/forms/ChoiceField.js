@@ -3,7 +3,14 @@ import {FieldFrame} from './FieldFrame';
 import {useField} from './useField';
 
 /** With `isOptional`, a tap on the selected option sets the value to null. */
-export const ChoiceField = ({name, label, options, isOptional = false, isInline = false}) => {
+export const ChoiceField = ({
+  name,
+  label,
+  options,
+  isOptional = false,
+  isInline = false,
+  isDense,
+}) => {
   const {value, onChange} = useField({name});
 
   const selectOption = optionValue =>
@@ -11,6 +18,7 @@ export const ChoiceField = ({name, label, options, isOptional = false, isInline 
 
   const chips = (
     <ChipGroup
+      isDense={isDense}
       isInline={isInline}
       label={label}
       options={options}

@@ -33,7 +33,7 @@ export const FormScreen = ({
     <>
       <ErrorBanner error={error} />
       <SubmitButton label={submitLabel} isBusy={isSubmitting} onPress={submitForm} />
-      {footnote && (
+      {footnote && !error && (
         <Text isCentered variant="caption" color="textSecondary">
           {footnote}
         </Text>

@@ -38,7 +38,9 @@ export const TextBox = ({
   };
 
   const visibleText = field.value || (inputProps.placeholder ?? '');
-  const {fontSize, weight} = textVariants[variant];
+  const {fontSize} = textVariants[variant];
+  // A bold placeholder would read as an entered value.
+  const weight = field.value ? textVariants[variant].weight : 'regular';
   // Unlike `Text`, `TextInput` does not mirror its alignment.
   const startSide = getLanguageDirection() === 'rtl' ? 'right' : 'left';
   const textDirection = detectDirection(visibleText);
@@ -55,6 +57,7 @@ export const TextBox = ({
     <Row
       style={[
         styles.box,
+        isCentered && styles.centered,
         trailing && styles.withTrailing,
         isFocused && styles.focused,
         field.errorMessage && styles.invalid,
@@ -90,6 +93,7 @@ const useStyles = createStyles(colors => ({
     borderWidth: 1,
     paddingHorizontal: spacing.md,
   },
+  centered: {paddingHorizontal: spacing.xs},
   withTrailing: {paddingEnd: spacing.xxs},
   focused: {borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}`},
   invalid: {borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}`},

@@ -48,7 +48,11 @@ export const TileGridField = ({
                 aria-checked={isSelected}
                 aria-label={getLabel(key)}
                 onPress={() => selectTile(key)}
-                style={[styles.tile, isSelected && styles.selectedTile]}>
+                style={[
+                  styles.tile,
+                  errorMessage && styles.invalidTile,
+                  isSelected && styles.selectedTile,
+                ]}>
                 <Icon name={icon} size={sizes.iconLarge} color={isSelected ? 'accent' : 'text'} />
                 <Text
                   isCentered
@@ -84,5 +88,6 @@ const useStyles = createStyles(colors => ({
     minHeight: TILE_HEIGHT,
     padding: spacing.xs,
   },
+  invalidTile: {borderColor: colors.danger},
   selectedTile: {backgroundColor: colors.brand, borderColor: colors.primary},
 }));

@@ -2,6 +2,7 @@ import {nanoid} from '@reduxjs/toolkit';
 import {useState} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {ErrorBanner, Icon, Text, Touchable} from '~components/common';
 import {FieldFrame, PermissionHint, useField} from '~components/forms';
 import {usePlatform} from '~context/PlatformContext';
@@ -16,8 +17,15 @@ import {PhotoGrid} from './PhotoGrid';
 import {RemovePhotoButton} from './RemovePhotoButton';
 import {UploadProgress} from './UploadProgress';
 
-const SourceTile = ({icon, label, onPress}) => (
-  <Touchable aria-label={label} onPress={onPress} style={useStyles().sourceTile}>
+const getGridLayout = ({maxCount, hasRoom, isNarrowLayout}) => {
+  if (maxCount > 1) {
+    return {columnCount: isNarrowLayout ? 3 : 4, aspectRatio: 1};
+  }
+  return {columnCount: hasRoom ? 2 : 1, aspectRatio: 3 / 2};
+};
+
+const SourceTile = ({icon, label, aspectRatio, onPress}) => (
+  <Touchable aria-label={label} onPress={onPress} style={[useStyles().sourceTile, {aspectRatio}]}>
     <Icon name={icon} />
     <Text variant="badge" weight="medium">
       {label}
@@ -28,6 +36,7 @@ const SourceTile = ({icon, label, onPress}) => (
 /** The form field `photos`. With `requiredMessage` it needs at least one photo. */
 export const PhotosField = ({label, maxCount, requiredMessage}) => {
   const {t} = useTranslation();
+  const styles = useStyles();
   const {draftFiles, photoPicker} = usePlatform();
   const {getValues} = useFormContext();
   const isNarrowLayout = useIsNarrowLayout();
@@ -39,6 +48,7 @@ export const PhotosField = ({label, maxCount, requiredMessage}) => {
   });
   const photos = field.value;
   const hasRoom = photos.length < maxCount;
+  const {columnCount, aspectRatio} = getGridLayout({maxCount, hasRoom, isNarrowLayout});
 
   const addPhoto = async uri => {
     const fileName = `${nanoid()}.jpg`;
@@ -57,7 +67,9 @@ export const PhotosField = ({label, maxCount, requiredMessage}) => {
 
   const renderControls = photo => (
     <>
-      <UploadProgress attachment={photo} />
+      <View style={styles.progress}>
+        <UploadProgress attachment={photo} />
+      </View>
       <RemovePhotoButton onPress={() => field.onChange(photos.filter(item => item !== photo))} />
     </>
   );
@@ -70,13 +82,24 @@ export const PhotosField = ({label, maxCount, requiredMessage}) => {
       errorMessage={field.errorMessage}>
       <PhotoGrid
         photos={photos}
-        columnCount={isNarrowLayout || maxCount === 1 ? 3 : 4}
+        columnCount={columnCount}
+        aspectRatio={aspectRatio}
         renderAccessory={renderControls}>
         {hasRoom && !cameraPermission.isDenied && (
-          <SourceTile icon="camera-outline" label={t('media.camera')} onPress={openCamera} />
+          <SourceTile
+            icon="camera-outline"
+            label={t('media.camera')}
+            aspectRatio={aspectRatio}
+            onPress={openCamera}
+          />
         )}
         {hasRoom && (
-          <SourceTile icon="image-outline" label={t('media.gallery')} onPress={gallery.runAction} />
+          <SourceTile
+            icon="image-outline"
+            label={t('media.gallery')}
+            aspectRatio={aspectRatio}
+            onPress={gallery.runAction}
+          />
         )}
       </PhotoGrid>
       <ErrorBanner error={gallery.error} />
@@ -91,9 +114,9 @@ export const PhotosField = ({label, maxCount, requiredMessage}) => {
 };
 
 const useStyles = createStyles(colors => ({
+  progress: {bottom: spacing.md, end: spacing.md, position: 'absolute', start: spacing.md},
   sourceTile: {
     alignItems: 'center',
-    aspectRatio: 1,
     borderColor: colors.inputBorder,
     borderRadius: radii.control,
     borderStyle: 'dashed',

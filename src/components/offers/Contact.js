@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {
   Button,
   Column,
-  Icon,
   IconLabel,
+  IconTile,
   Row,
   SectionPlaceholder,
   Text,
@@ -13,13 +14,14 @@ import {PinMap} from '~components/location';
 import {useLinks} from '~hooks/useLinks';
 import {useRefetchOnFocus} from '~hooks/useQueryRefresh';
 import {useGetContactQuery} from '~services/contactsApi';
+import {spacing} from '~theme';
 import {formatPhone, isolateLeftToRight} from '~translations';
 import {formatCoordinates} from '~utils/coordinates';
 
 /** @param {{contact: import('~services/generated/apiSchema').ContactReveal}} props */
 const ContactAddress = ({contact, location}) => (
-  <Row gap="md">
-    <Icon name="home-map-marker" color="textSecondary" />
+  <Row gap="md" style={styles.address}>
+    <IconTile icon="map-marker-outline" />
     <Column isFlexible>
       <UserText weight="semibold">{contact.name}</UserText>
       <UserText selectable>{contact.addressText}</UserText>
@@ -71,3 +73,5 @@ export const Contact = ({target, hasMap = false}) => {
     </Column>
   );
 };
+
+const styles = StyleSheet.create({address: {alignItems: 'flex-start', marginBottom: spacing.xs}});

@@ -13,22 +13,27 @@ import {
   UserText,
 } from '~components/common';
 import {Thumbnail} from '~components/media';
+import {useIsNarrowLayout} from '~hooks/useIsNarrowLayout';
 import {sizes, spacing} from '~theme';
 import {getPhotoAttachments} from '~utils/attachments';
 
 /** The owner's summary of a post. `children` are its details, folded away while `isCollapsible`. */
 export const CollapsiblePost = ({post, icon, title, subtitle, isCollapsible, footer, children}) => {
+  const isNarrowLayout = useIsNarrowLayout();
   const [isExpanded, setIsExpanded] = useState(false);
   const [coverPhoto] = getPhotoAttachments(post);
   const hasVisibleDetails = isExpanded || !isCollapsible;
 
+  const cover =
+    coverPhoto && !hasVisibleDetails ? (
+      <Thumbnail photo={coverPhoto} style={styles.cover} />
+    ) : (
+      <IconTile icon={icon} />
+    );
+
   const heading = (
     <Row gap="md">
-      {coverPhoto && !hasVisibleDetails ? (
-        <Thumbnail photo={coverPhoto} style={styles.cover} />
-      ) : (
-        <IconTile icon={icon} />
-      )}
+      {!isNarrowLayout && cover}
       <Column isFlexible gap="xxs">
         <UserText variant="heading" numberOfLines={hasVisibleDetails ? undefined : 1}>
           {title}

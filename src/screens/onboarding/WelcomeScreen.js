@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {
   ActionBar,
@@ -10,23 +10,21 @@ import {
   LanguagePicker,
   Text,
 } from '~components/common';
+import {useIsShortLayout} from '~hooks/useIsShortLayout';
 import {selectHasSessionExpired} from '~redux/sessionSlice';
 import {spacing} from '~theme';
 import {WelcomeHeader, WelcomeHero} from './components/WelcomeHero';
 
-// Below this window height the illustration would push the no-commission promise out of view.
-const MIN_HEIGHT_FOR_HERO = 660;
-
 export const WelcomeScreen = ({navigation}) => {
   const {t} = useTranslation();
-  const {height} = useWindowDimensions();
+  const isShortLayout = useIsShortLayout();
   const hasSessionExpired = useSelector(selectHasSessionExpired);
 
   return (
     <Column isFlexible>
-      <WelcomeHeader />
+      <WelcomeHeader isRounded={isShortLayout} />
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
-        {height >= MIN_HEIGHT_FOR_HERO && <WelcomeHero />}
+        {!isShortLayout && <WelcomeHero />}
         <Column gap="lg" style={styles.pitch}>
           <Text role="heading" variant="display">
             {t('welcome.title')}

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {
   Banner,
   Button,
@@ -12,6 +13,7 @@ import {
 import {PhotoGrid, RemovePhotoButton} from '~components/media';
 import {MAX_WORK_PHOTO_COUNT} from '~config/limits';
 import {useDeleteWorkPhotoMutation, useGetProQuery} from '~services/prosApi';
+import {spacing} from '~theme';
 
 export const WorkPhotosScreen = ({navigation, route}) => {
   const {t} = useTranslation();
@@ -37,7 +39,7 @@ export const WorkPhotosScreen = ({navigation, route}) => {
   const renderControls = photo => (
     <>
       {Boolean(photo.caption) && (
-        <UserText variant="caption" color="textSecondary" numberOfLines={2}>
+        <UserText variant="caption" color="textSecondary" numberOfLines={2} style={styles.caption}>
           {photo.caption}
         </UserText>
       )}
@@ -87,3 +89,5 @@ export const WorkPhotosScreen = ({navigation, route}) => {
     </DetailScreen>
   );
 };
+
+const styles = StyleSheet.create({caption: {marginBottom: spacing.sm}});

@@ -5,7 +5,6 @@ import {
   Card,
   CardHeading,
   DetailScreen,
-  Divider,
   GoBackButton,
   IconTile,
 } from '~components/common';
@@ -59,7 +58,6 @@ export const InboxRequestScreen = ({navigation, route}) => {
           title={t('request.itemCount', {count: request.items.length})}
           subtitle={formatRelativeTime(request.createdAt)}
         />
-        <Divider />
         <RequestItems request={request} />
       </Card>
       <PostPhotos post={request} />

@@ -27,6 +27,7 @@ export const ReplyComparison = ({replies, neededBy, onAccept}) => {
       label: t('comparison.yourDate'),
       getText: reply => (isOnTime(reply) ? t('comparison.onTime') : t('comparison.late')),
       getScore: reply => (isOnTime(reply) ? 0 : null),
+      isWarning: reply => !isOnTime(reply),
     },
     createNoteRow(t('offers.note')),
   ];

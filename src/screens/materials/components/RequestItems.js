@@ -1,21 +1,31 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {Column, Divider, Row, Text, UserText, ValueRow} from '~components/common';
+import {Column, Divider, Icon, Row, Text, UserText, ValueRow} from '~components/common';
+import {createStyles} from '~context/ThemeContext';
 import {selectToday} from '~redux/marketSlice';
+import {radii, spacing} from '~theme';
 import {formatCalendarDate, formatQuantity} from '~translations';
 
 /** The needed-by date and the item list of a request. */
 export const RequestItems = ({request}) => {
   const {t} = useTranslation();
+  const styles = useStyles();
   const today = useSelector(selectToday);
 
   return (
     <Column gap="sm">
-      <ValueRow label={t('request.neededBy')} value={formatCalendarDate(request.neededBy, today)} />
+      <Row style={styles.neededBy}>
+        <Icon name="calendar-outline" />
+        <Column isFlexible>
+          <ValueRow
+            label={t('request.neededBy')}
+            value={formatCalendarDate(request.neededBy, today)}
+          />
+        </Column>
+      </Row>
       {request.items.map((item, index) => (
         <Column key={index} gap="sm">
-          <Divider />
+          {index > 0 && <Divider />}
           <Row accessible gap="md">
             <UserText style={styles.name}>{item.name}</UserText>
             <Text variant="label" weight="semibold">
@@ -28,4 +38,12 @@ export const RequestItems = ({request}) => {
   );
 };
 
-const styles = StyleSheet.create({name: {flex: 1}});
+const useStyles = createStyles(colors => ({
+  neededBy: {
+    backgroundColor: colors.surfaceTint,
+    borderRadius: radii.control,
+    marginBottom: spacing.xs,
+    padding: spacing.md,
+  },
+  name: {flex: 1},
+}));

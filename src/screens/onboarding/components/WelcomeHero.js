@@ -27,13 +27,14 @@ const PriceBubble = ({amount, color, style}) => {
   );
 };
 
-export const WelcomeHeader = () => {
+export const WelcomeHeader = ({isRounded}) => {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
 
   return (
-    <Row style={[styles.header, {paddingTop: insets.top + spacing.md}]}>
+    <Row
+      style={[styles.header, isRounded && styles.rounded, {paddingTop: insets.top + spacing.md}]}>
       <BrandMark size={MARK_SIZE} />
       <Text variant="title" color="onBrand">
         {t('common.appName')}
@@ -48,7 +49,7 @@ export const WelcomeHero = () => {
   const colors = useColors();
 
   return (
-    <View aria-hidden style={styles.scene}>
+    <View aria-hidden style={[styles.scene, styles.rounded]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${SCENE_WIDTH} ${SCENE_HEIGHT}`}>
         <Circle cx={195} cy={208} r={170} fill={skylineColors.halo} />
         <Circle cx={195} cy={208} r={118} fill={skylineColors.halo} />
@@ -77,12 +78,11 @@ export const WelcomeHero = () => {
 };
 
 const useStyles = createStyles(colors => ({
-  header: {backgroundColor: colors.brand, paddingBottom: spacing.sm, paddingHorizontal: spacing.lg},
+  header: {backgroundColor: colors.brand, paddingBottom: spacing.lg, paddingHorizontal: spacing.lg},
+  rounded: {borderBottomEndRadius: radii.header, borderBottomStartRadius: radii.header},
   scene: {
     aspectRatio: SCENE_WIDTH / SCENE_HEIGHT,
     backgroundColor: colors.brand,
-    borderBottomEndRadius: radii.header,
-    borderBottomStartRadius: radii.header,
     overflow: 'hidden',
     width: '100%',
   },

@@ -3,13 +3,17 @@ import {StyleSheet} from 'react-native';
 import {Avatar, Badge, Card, Column, Divider, Icon, Row, Text, UserText} from '~components/common';
 import {formatList, formatName, formatNumber, formatRating, joinFacts} from '~translations';
 
+const MAX_TITLE_NAME_LENGTH = 24;
+
 /** @param {{statistics: {label: string, value: string, icon?: string}[]}} props */
 export const IdentityCard = ({userId, name, description, badge, statistics}) => (
   <Card>
     <Row gap="lg">
       <Avatar isLarge userId={userId} name={name} />
       <Column isFlexible gap="xs" style={styles.details}>
-        <UserText variant="title">{formatName(name)}</UserText>
+        <UserText variant={name?.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'}>
+          {formatName(name)}
+        </UserText>
         <Text variant="caption" color="textSecondary">
           {description}
         </Text>

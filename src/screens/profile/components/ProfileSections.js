@@ -23,7 +23,7 @@ const DetailsFields = ({role}) => {
   return (
     <Card>
       {role === 'pro' && (
-        <ChoiceField name="kind" label={t('profileForm.kind')} options={kindOptions} />
+        <ChoiceField isDense name="kind" label={t('profileForm.kind')} options={kindOptions} />
       )}
       {role === 'shop' && (
         <NameField

@@ -1,7 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Banner, Button, Section} from '~components/common';
 import {PhotoGrid} from '~components/media';
+import {spacing} from '~theme';
 
 const COLUMN_COUNT = 3;
 
@@ -15,6 +17,7 @@ export const WorkGallery = ({photos}) => {
       variant="link"
       label={isExpanded ? t('pro.showFewer') : t('pro.seeAll', {total: photos.length})}
       onPress={() => setIsExpanded(!isExpanded)}
+      style={styles.toggle}
     />
   );
 
@@ -32,3 +35,6 @@ export const WorkGallery = ({photos}) => {
     </Section>
   );
 };
+
+// The touch target extends beyond the title's line, so the section keeps the usual spacing.
+const styles = StyleSheet.create({toggle: {marginVertical: -spacing.sm}});
