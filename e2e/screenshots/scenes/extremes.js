@@ -57,6 +57,9 @@ test('twelve quotes at the highest prices', async ({openApp, factory, api}) => {
   await app.pressButton('hire.confirm');
   await app.getControl('button', 'job.complete').hover();
   await app.capturePages('client-hired');
+  await app.goBack();
+  await app.pressButton('notifications.titleWithUnread');
+  await app.captureScreen('client-unread-notifications');
 });
 
 test('longest texts as the pro sees them', async ({openApp, factory, api}) => {

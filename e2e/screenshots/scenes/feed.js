@@ -4,7 +4,7 @@ import {SEED_JOBS, SEED_PHONES} from '../support/seedData';
 
 test('feed and job details', async ({openSeedApp}) => {
   const app = await openSeedApp(SEED_PHONES.pro);
-  await app.captureScreen('list');
+  await app.capturePages('list');
   await app.pressText(SEED_JOBS.newInFeed);
   await app.capturePages('job');
   await app.goBack();
@@ -15,7 +15,7 @@ test('feed and job details', async ({openSeedApp}) => {
   await app.closeSheet();
   await app.goBack();
   await updateDeviceState(app.page, {isOffline: true});
-  await app.capturePages('list-offline');
+  await app.captureScreen('list-offline');
 });
 
 test('empty feed, then a live job without a Maps key', async ({openApp, factory, api}) => {
@@ -37,4 +37,18 @@ test('empty feed, then a live job without a Maps key', async ({openApp, factory,
   await app.pressButton('quote.send');
   await app.waitForText('common.goBack');
   await app.captureScreen('job-unavailable');
+});
+
+test('job that no longer matches the trades', async ({openApp, factory, api}) => {
+  const client = await factory.createClient();
+  const job = await factory.createJob(client);
+  const app = await openApp(await factory.createPro(), {hasLiveEvents: false});
+  await app.getText(job.title).waitFor();
+
+  const {title, urgency, exactLat, exactLng, addressText, district} = job;
+  const data = {trade: 'electrical', title, urgency, exactLat, exactLng, addressText, district};
+  await api.fetchJson('PUT', `/jobs/${job.id}`, {user: client, data});
+  await app.pressText(job.title);
+  await app.waitForText('common.unavailableTitle');
+  await app.captureScreen('job-not-found');
 });

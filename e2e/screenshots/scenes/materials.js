@@ -1,3 +1,4 @@
+import {MAX_OPEN_POST_COUNT} from '~config/limits';
 import {test} from '../support/fixtures';
 import {SEED_PHONES, SEED_REQUESTS} from '../support/seedData';
 
@@ -46,4 +47,15 @@ test('requests by status', async ({openSeedApp}) => {
   await app.pressButton('request.options');
   await app.pressButton('request.edit');
   await app.captureScreen('request-edit');
+});
+
+test('open request limit', async ({openApp, factory}) => {
+  const pro = await factory.createPro();
+  for (let index = 0; index < MAX_OPEN_POST_COUNT; index += 1) {
+    await factory.createMaterialRequest(pro);
+  }
+  const app = await openApp(pro);
+  await app.openTab('MyRequests');
+  await app.pressButton('posts.post');
+  await app.captureScreen('limit');
 });
