@@ -10,7 +10,7 @@ import {createFakePlatform} from '../../dev/fakes/createFakePlatform';
 import {createErrorResponse} from '../../dev/fakes/server/responses';
 import {createClient, createJob} from '../support/fixtures';
 import {server} from '../support/server';
-import {openStore, storeSession} from '../support/store';
+import {openStore, seedSession} from '../support/store';
 
 const {getJob, listJobs} = jobsApi.endpoints;
 
@@ -42,7 +42,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   client = createClient();
   platform = createFakePlatform({httpAdapter: server.httpAdapter});
-  await storeSession(platform, client);
+  await seedSession(platform, client);
   ({store, persistor} = await openStore(platform));
 });
 

@@ -18,7 +18,7 @@ import {
   renderApp,
   restartApp,
   server,
-  setConnected,
+  setNetworkConnected,
 } from '../support';
 
 describe("a hired pro's copy of the contact", () => {
@@ -39,7 +39,7 @@ describe("a hired pro's copy of the contact", () => {
 
   test('is available offline, although the pro never opened it', async () => {
     await renderApp({user: pro});
-    await setConnected(false);
+    await setNetworkConnected(false);
 
     await restartApp();
     await pressControl('tab', 'My Quotes');

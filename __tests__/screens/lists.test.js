@@ -23,7 +23,7 @@ import {
   runAndFlush,
   server,
   setAppState,
-  setConnected,
+  setNetworkConnected,
 } from '../support';
 
 const OFFLINE_BANNER = /^Offline/;
@@ -188,7 +188,7 @@ describe('a cached list', () => {
   });
 
   test('renders under the Offline banner after a restart without a network', async () => {
-    await setConnected(false);
+    await setNetworkConnected(false);
 
     await restartApp();
 
@@ -207,10 +207,10 @@ describe('a cached list', () => {
   });
 
   test('refetches and hides the banner when the network returns', async () => {
-    await setConnected(false);
+    await setNetworkConnected(false);
     createJob(createClient(), {title: 'Blocked drain'});
 
-    await setConnected(true);
+    await setNetworkConnected(true);
 
     expect(screen.getByText('Blocked drain')).toBeOnTheScreen();
     expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();

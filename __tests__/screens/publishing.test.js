@@ -22,7 +22,7 @@ import {
   readStorageText,
   restartApp,
   server,
-  setConnected,
+  setNetworkConnected,
   startJobPost,
   startRequestPost,
 } from '../support';
@@ -186,7 +186,7 @@ test('a removed item stays removed in the restored draft', async () => {
 
 test('Publish checks connectivity before the fields', async () => {
   await openJobForm();
-  await setConnected(false);
+  await setNetworkConnected(false);
 
   await pressButton('Publish');
 

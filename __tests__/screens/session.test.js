@@ -22,7 +22,7 @@ import {
   restartApp,
   runAndFlush,
   server,
-  setConnected,
+  setNetworkConnected,
   signIn,
   signOut,
   startJobPost,
@@ -59,7 +59,7 @@ describe('with a cached job and a draft', () => {
     });
 
     test('clears the phone while the server is unreachable', async () => {
-      await setConnected(false);
+      await setNetworkConnected(false);
 
       await signOut();
 

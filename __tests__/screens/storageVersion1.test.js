@@ -6,7 +6,7 @@ import {
   pressButton,
   renderApp,
   server,
-  setConnected,
+  setNetworkConnected,
   startJobPost,
 } from '../support';
 // Phones in use hold this data. When a stored shape changes, add a migration and keep this file.
@@ -39,7 +39,7 @@ test('a version 1 session, language and cache open offline', async () => {
 });
 
 test('a version 1 draft is published with every field', async () => {
-  await setConnected(true);
+  await setNetworkConnected(true);
   await startJobPost();
 
   await pressButton('Publish');

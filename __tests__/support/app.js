@@ -6,7 +6,7 @@ import {createFakePlatform} from '../../dev/fakes/createFakePlatform';
 import {createFakeLayoutDirection} from '../../dev/fakes/systemFakes';
 import {flushUpdates} from './clock';
 import {server} from './server';
-import {storeSession} from './store';
+import {seedSession} from './store';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -20,7 +20,7 @@ export let platform;
 export const renderApp = async ({user, ...platformOverrides} = {}) => {
   platform = createFakePlatform({httpAdapter: server.httpAdapter, ...platformOverrides});
   if (user) {
-    await storeSession(platform, user);
+    await seedSession(platform, user);
   }
   render(<App platform={platform} />);
   await flushUpdates();

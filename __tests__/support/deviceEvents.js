@@ -33,7 +33,7 @@ export const pressAndroidBack = () => {
   return runAndFlush(() => [...backListeners].reverse().some(listener => listener()));
 };
 
-export const setConnected = isConnected =>
+export const setNetworkConnected = isConnected =>
   runAndFlush(() => platform.connectivity.setConnected(isConnected));
 
 export const emitSocketMessage = message =>

@@ -12,7 +12,7 @@ export const openStore = platform =>
   });
 
 /** Signs `user` in without rendering, which leaves a session in `platform.storage`. */
-export const storeSession = async (platform, user) => {
+export const seedSession = async (platform, user) => {
   const {store, persistor} = await openStore(platform);
   const credentials = {phone: user.phone, code: SIGN_IN_CODE};
   await store.dispatch(marketApi.endpoints.getMarket.initiate()).unwrap();
