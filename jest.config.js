@@ -24,4 +24,6 @@ module.exports = {
   // The first test of a file also pays for transforming the modules that load lazily.
   testTimeout: 60000,
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
+  // Node retains the modules of finished test files, so a worker is replaced above this heap size.
+  workerIdleMemoryLimit: '512MB',
 };

@@ -13,6 +13,11 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The preset's mocks record their calls, which would keep every unmounted tree in memory.
+afterEach(() => {
+  jest.clearAllMocks();
+});
+
 /** @type {ReturnType<typeof createFakePlatform>} The fakes of the app that is rendered. */
 export let platform;
 
