@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.bodies import format_market_date
 from tests.support.statuses import set_job_status
 
 
@@ -100,3 +101,18 @@ async def test_my_quote_is_null_after_withdrawal(api_client, factory, quote, pro
     await factory.withdraw_quote(quote)
 
     assert await api_client.get_item_values("/feed", "myQuote", user=pro) == [None]
+
+
+async def test_listed_my_quote_equals_the_sent_quote(api_client, factory, job, pro):
+    visit_date = format_market_date(days_from_today=2)
+    quote = await factory.create_quote(job, pro, price=250.75, visitDate=visit_date, note='"غداً"')
+
+    assert await api_client.get_item_values("/feed", "myQuote", user=pro) == [quote.data]
+
+
+async def test_feed_rejects_a_revoked_session(api_client, pro):
+    await api_client.post("/auth/logout", user=pro)
+
+    response = await api_client.get("/feed", user=pro)
+
+    assert response.status_code == 401
