@@ -54,7 +54,8 @@ const ItemCard = ({index, onRemove}) => {
 
 export const ItemFields = () => {
   const {t} = useTranslation();
-  const {fields, append, remove} = useFieldArray({name: 'items'});
+  // `rules` registers the array, so the form focuses an invalid item before the fields below it.
+  const {fields, append, remove} = useFieldArray({name: 'items', rules: {required: true}});
 
   return (
     <>
