@@ -8,11 +8,20 @@ import {Touchable} from './Touchable';
 
 /**
  * A single choice among a few options. A group that shares a row needs `isInline`: unlike CSS, Yoga
- * gives a container with `flexGrow` children the whole available width.
+ * gives a container with `flexGrow` children the whole available width. `isGrid` makes three equal
+ * columns.
  *
  * @param {{options: {value: unknown, label: string, icon?: string}[]}} props
  */
-export const ChipGroup = ({label, options, value, onChange, isDense = false, isInline = false}) => {
+export const ChipGroup = ({
+  label,
+  options,
+  value,
+  onChange,
+  isDense = false,
+  isInline = false,
+  isGrid = false,
+}) => {
   const styles = useStyles();
   const isNarrowLayout = useIsNarrowLayout();
   const hasDenseChips = isDense || (isNarrowLayout && !isInline);
@@ -33,10 +42,16 @@ export const ChipGroup = ({label, options, value, onChange, isDense = false, isI
               styles.chip,
               !isInline && styles.growingChip,
               hasDenseChips && styles.denseChip,
+              isGrid && styles.gridChip,
               isSelected && styles.selectedChip,
             ]}>
             {option.icon && <Icon name={option.icon} color={color} />}
-            <Text variant={hasDenseChips ? 'caption' : 'label'} weight="medium" color={color}>
+            <Text
+              isCentered
+              variant={hasDenseChips ? 'caption' : 'label'}
+              weight="medium"
+              color={color}
+              style={styles.label}>
               {option.label}
             </Text>
           </Touchable>
@@ -58,5 +73,7 @@ const useStyles = createStyles(colors => ({
   },
   growingChip: {flexGrow: 1},
   denseChip: {paddingHorizontal: spacing.xs},
+  gridChip: {flexBasis: '30%', paddingHorizontal: spacing.xs},
   selectedChip: {backgroundColor: colors.primary},
+  label: {flexShrink: 1},
 }));

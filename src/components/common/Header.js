@@ -13,7 +13,7 @@ export const Header = ({title, subtitle, onBack, actions}) => {
   const insets = useSafeAreaInsets();
 
   return (
-    <Row style={[styles.header, {paddingTop: insets.top + spacing.sm}]}>
+    <Row style={[styles.header, {paddingTop: insets.top + spacing.xs}]}>
       {onBack && (
         <IconButton variant="header" icon="arrow-left" label={t('common.back')} onPress={onBack} />
       )}
@@ -37,9 +37,9 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.brand,
     borderBottomEndRadius: radii.header,
     borderBottomStartRadius: radii.header,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  titles: {justifyContent: 'center', minHeight: sizes.touchTarget + spacing.xxs},
+  titles: {justifyContent: 'center', minHeight: sizes.control + spacing.xxs},
   titleAfterBack: {marginStart: spacing.xs},
 }));

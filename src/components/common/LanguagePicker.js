@@ -11,6 +11,7 @@ export const LanguagePicker = () => {
   const dispatch = useDispatch();
   return (
     <ChipGroup
+      isGrid
       label={t('settings.language')}
       options={LANGUAGE_OPTIONS}
       value={i18n.language}

@@ -66,7 +66,7 @@ export const CollapsiblePost = ({post, icon, title, subtitle, isCollapsible, foo
 };
 
 const styles = StyleSheet.create({
-  collapsedCard: {paddingVertical: spacing.md},
+  collapsedCard: {paddingVertical: spacing.sm},
   cover: {width: sizes.touchTarget},
   status: {rowGap: spacing.xxs},
   subtitle: {flexShrink: 1},

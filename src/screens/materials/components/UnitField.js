@@ -39,7 +39,7 @@ export const UnitField = ({name, style}) => {
       </Touchable>
       <Sheet isVisible={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
         <SheetTitle>{label}</SheetTitle>
-        <ChipGroup label={label} options={options} value={value} onChange={selectUnit} />
+        <ChipGroup isGrid label={label} options={options} value={value} onChange={selectUnit} />
       </Sheet>
     </FieldFrame>
   );

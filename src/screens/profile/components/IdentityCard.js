@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Avatar, Badge, Card, Column, Divider, Icon, Row, Text, UserText} from '~components/common';
+import {ARABIC_LINE_HEIGHT_RATIO, textVariants} from '~theme';
 import {formatList, formatName, formatNumber, formatRating, joinFacts} from '~translations';
 
 const MAX_TITLE_NAME_LENGTH = 24;
@@ -24,7 +25,7 @@ export const IdentityCard = ({userId, name, description, badge, statistics}) => 
     <Row style={styles.statistics}>
       {statistics.map(({label, value, icon}) => (
         <Column accessible isFlexible key={label} style={styles.statistic}>
-          <Row gap="xs">
+          <Row gap="xs" style={styles.value}>
             {icon && <Icon name={icon} color="star" />}
             <Text variant="title">{value}</Text>
           </Row>
@@ -70,4 +71,6 @@ const styles = StyleSheet.create({
   details: {alignItems: 'flex-start'},
   statistics: {alignItems: 'flex-start'},
   statistic: {alignItems: 'center'},
+  // Aligns Latin digits with an Urdu word, whose line is taller.
+  value: {minHeight: textVariants.title.fontSize * ARABIC_LINE_HEIGHT_RATIO},
 });
