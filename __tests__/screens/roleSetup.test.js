@@ -25,7 +25,7 @@ describe('role setup', () => {
     await pressButton('Continue');
   };
 
-  test("saves every field of a pro's steps", async () => {
+  const fillProSteps = async () => {
     await openTradesStep();
     await pressControl('checkbox', 'Plumbing');
     await pressControl('checkbox', 'Tiling');
@@ -35,6 +35,10 @@ describe('role setup', () => {
     await pressButton('Continue');
     await fillField('Licence number', 'DED-1001');
     await pressButton('Gallery');
+  };
+
+  test("saves every field of a pro's steps", async () => {
+    await fillProSteps();
 
     await pressButton('Finish');
 
@@ -91,6 +95,18 @@ describe('role setup', () => {
     await pressButton('Finish');
 
     expect(getHeading('My Jobs')).toBeOnTheScreen();
+  });
+
+  test('a licence photo is not uploaded when the user becomes a client instead', async () => {
+    await fillProSteps();
+    await restartApp();
+    await pressButton('I need work done');
+    await pressButton('Continue');
+
+    await pressButton('Finish');
+
+    expect(getHeading('My Jobs')).toBeOnTheScreen();
+    expect(server.database.mediaKeys.size).toBe(0);
   });
 
   test('keeps its values through a restart', async () => {

@@ -21,6 +21,10 @@ export const SetupStepScreen = ({navigation, route, draft}) => {
   const isLastStep = sectionIndex === sections.length - 1;
 
   const finishSetup = async values => {
+    if (role !== 'pro') {
+      // A licence photo from an abandoned pro setup must not be uploaded.
+      draft.form.setValue('photos', []);
+    }
     await sendWithMedia(mediaKeys => saveProfile(buildProfileBody(values, mediaKeys)).unwrap());
     draft.discardDraft();
   };
