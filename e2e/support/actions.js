@@ -20,9 +20,13 @@ export const addGalleryPhotos = async (page, fileNames) => {
   await getButton(page, `Photo ${fileNames.length} of ${fileNames.length}`).waitFor();
 };
 
+/** In the browser, a sheet holds the keyboard focus until it has faded out. */
+export const waitForSheetClose = page => page.getByRole('dialog').waitFor({state: 'detached'});
+
 export const openJobForm = async page => {
   await getButton(page, 'Post').click();
   await getButton(page, 'Repair or building job').click();
+  await waitForSheetClose(page);
 };
 
 export const fillAddress = async page => {

@@ -1,9 +1,9 @@
 import {expect} from '@playwright/test';
 import {MAX_OPEN_POST_COUNT} from '../../src/config/limits';
-import {getCard} from './locators';
+import {getButton, getCard, getScreenText} from './locators';
 
-const SCROLL_STEP_PX = 2500;
-const SCROLL_TIMEOUT_MS = 120_000;
+const SCROLL_STEP_TIMEOUT_MS = 200;
+const SCROLL_TIMEOUT_MS = 60_000;
 
 /** Creates `jobCount` plumbing jobs with a photo each, and resolves with them, newest first. */
 export const createFeedJobs = async (api, factory, jobCount) => {
@@ -22,15 +22,15 @@ export const createFeedJobs = async (api, factory, jobCount) => {
   return jobs;
 };
 
-const scrollToJob = async (page, job, stepPx) => {
-  const {width, height} = page.viewportSize();
-  await page.mouse.move(width / 2, height / 2);
-  await expect(async () => {
-    await page.mouse.wheel(0, stepPx);
-    await expect(getCard(page, job.title)).toBeInViewport({timeout: 200});
+/** The list mounts only the rows near the viewport, so each step scrolls to `edgeRow`. */
+const scrollToJob = (page, job, edgeRow) =>
+  expect(async () => {
+    await edgeRow.evaluate(element => element.scrollIntoView({block: 'center'}));
+    await expect(getCard(page, job.title)).toBeInViewport({timeout: SCROLL_STEP_TIMEOUT_MS});
   }).toPass({intervals: [0], timeout: SCROLL_TIMEOUT_MS});
-};
 
-export const scrollToLastJob = (page, job) => scrollToJob(page, job, SCROLL_STEP_PX);
+export const scrollToLastJob = (page, job) =>
+  scrollToJob(page, job, getButton(page, 'Send quote').last());
 
-export const scrollToFirstJob = (page, job) => scrollToJob(page, job, -SCROLL_STEP_PX);
+export const scrollToFirstJob = (page, job) =>
+  scrollToJob(page, job, getScreenText(page, /^Quote for free/));
