@@ -1,4 +1,4 @@
-import {openPost} from '../support/actions';
+import {openPost, waitForSheetClose} from '../support/actions';
 import {expect, test} from '../support/fixtures';
 import {getButton, getCard, getField, getHeading, getScreenText, getTab} from '../support/locators';
 
@@ -51,7 +51,7 @@ test('a work photo that a pro adds is shown to a client with its caption', async
   await getButton(proPage, 'Add a photo').click();
   await getButton(proPage, 'Camera').click();
   await getButton(proPage, 'Take photo').click();
-  await expect(proPage.getByRole('dialog')).toBeHidden();
+  await waitForSheetClose(proPage);
   await expect(getButton(proPage, 'Photo 1 of 1')).toBeVisible();
   await getField(proPage, 'Caption').fill('New shower in Jumeirah');
   await getButton(proPage, 'Add to my profile').click();

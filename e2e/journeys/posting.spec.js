@@ -1,4 +1,11 @@
-import {addGalleryPhotos, fillJobForm, openJobForm, openPost, signIn} from '../support/actions';
+import {
+  addGalleryPhotos,
+  fillJobForm,
+  openJobForm,
+  openPost,
+  signIn,
+  waitForSheetClose,
+} from '../support/actions';
 import {readStoredText} from '../support/deviceState';
 import {API_URL} from '../support/environment';
 import {expect, test} from '../support/fixtures';
@@ -118,6 +125,7 @@ test('a client edits a job that has no quotes', async ({factory, openDevice}) =>
   await openPost(page, job.title);
   await getButton(page, 'Job options').click();
   await getButton(page, 'Edit job').click();
+  await waitForSheetClose(page);
   await getField(page, 'Title').fill('Bathroom tap is dripping');
   await getField(page, 'Maximum budget').fill('600');
   await getButton(page, 'Save changes').click();

@@ -1,4 +1,4 @@
-import {openPost} from '../support/actions';
+import {openPost, waitForSheetClose} from '../support/actions';
 import {expect, test} from '../support/fixtures';
 import {
   getButton,
@@ -19,6 +19,7 @@ test('a returning client posts in 4 taps plus the title', async ({factory, openD
 
   await getButton(page, 'Post').click();
   await getButton(page, 'Repair or building job').click();
+  await waitForSheetClose(page);
   await getRadio(page, 'Electrical').click();
   await getField(page, 'Title').fill('Fuse trips every evening');
   await getButton(page, 'Publish').click();

@@ -6,7 +6,16 @@ import {executeQuery} from './httpClient';
 export const api = createApi({
   reducerPath: 'api',
   baseQuery: executeQuery,
-  tagTypes: ['Account', 'Job', 'JobList', 'Request', 'RequestList', 'Pro', 'NotificationList'],
+  tagTypes: [
+    'Account',
+    'Job',
+    'JobList',
+    'Request',
+    'RequestList',
+    'NewPost',
+    'Pro',
+    'NotificationList',
+  ],
   // Entries without a subscriber are the offline cache; `cacheTransform` bounds what is stored.
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,

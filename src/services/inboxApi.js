@@ -1,11 +1,11 @@
 import {api} from './api';
 import {definePagedQuery} from './pagination';
-import {provideRequestTag} from './tags';
+import {provideNearbyListTags, provideRequestTag} from './tags';
 
 export const inboxApi = api.injectEndpoints({
   endpoints: build => ({
     listInboxRequests: build.infiniteQuery(
-      definePagedQuery(() => ({url: '/inbox'}), ['RequestList']),
+      definePagedQuery(() => ({url: '/inbox'}), provideNearbyListTags('RequestList')),
     ),
     getInboxRequest: build.query({
       query: requestId => ({url: `/inbox/${requestId}`}),

@@ -1,6 +1,12 @@
+import {isLongList} from './pagination';
+
 export const provideJobTag = (_result, _error, jobId) => [{type: 'Job', id: jobId}];
 
 export const provideRequestTag = (_result, _error, requestId) => [{type: 'Request', id: requestId}];
+
+/** Builds the `providesTags` option of the feed or the inbox. */
+export const provideNearbyListTags = listTag => data =>
+  isLongList(data) ? [listTag] : [listTag, 'NewPost'];
 
 const getJobTags = ({jobId}) => [{type: 'Job', id: jobId}, 'JobList', 'Account'];
 
@@ -23,11 +29,8 @@ export const invalidateRequest = invalidateOnResponse(getRequestTags);
 
 /** Returns the tags that a socket event makes stale. */
 export const getEventTags = event => {
-  if (event.type === 'job.created') {
-    return ['JobList'];
-  }
-  if (event.type === 'request.created') {
-    return ['RequestList'];
+  if (event.type === 'job.created' || event.type === 'request.created') {
+    return ['NewPost'];
   }
   return [...(event.jobId ? getJobTags(event) : getRequestTags(event)), 'NotificationList'];
 };

@@ -1,10 +1,11 @@
+import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, RefreshControl} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useQueryRefresh} from '~hooks/useQueryRefresh';
 import {selectIsOnline} from '~redux/connectivitySlice';
-import {flattenPages} from '~services/pagination';
+import {flattenPages, isLongList} from '~services/pagination';
 import {Button} from './Button';
 import {ErrorState} from './EmptyState';
 import {Column} from './Layout';
@@ -15,6 +16,7 @@ import {Skeleton} from './Skeleton';
 /** Renders an infinite query in each of its states. `header` stays above the items. */
 export const PaginatedList = ({query, header, emptyState, renderItem, bottomSpace}) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const isOnline = useSelector(selectIsOnline);
   const refreshProps = useQueryRefresh(query);
   const {currentData, error, isFetching, hasNextPage} = query;
@@ -36,6 +38,13 @@ export const PaginatedList = ({query, header, emptyState, renderItem, bottomSpac
     }
   };
 
+  const reloadLongListAtTop = ({nativeEvent: {contentOffset}}) => {
+    const isUserAtTop = contentOffset.y <= 0 && navigation.isFocused();
+    if (isUserAtTop && isOnline && isLongList(currentData)) {
+      query.refetch({refetchCachedPages: false});
+    }
+  };
+
   const listHeader = (
     <Column gap="md">
       {currentData && <OfflineBanner updatedAt={query.fulfilledTimeStamp} />}
@@ -50,6 +59,7 @@ export const PaginatedList = ({query, header, emptyState, renderItem, bottomSpac
       contentContainerStyle={bodyStyle}
       initialNumToRender={6}
       windowSize={9}
+      onScroll={reloadLongListAtTop}
       onEndReached={loadNextPage}
       refreshControl={<RefreshControl {...refreshProps} />}
       ListEmptyComponent={renderPlaceholder()}
