@@ -1,5 +1,7 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Text} from '~components/common';
+import {spacing} from '~theme';
 import {formatAmount, formatCurrency, formatPrice, joinFacts} from '~translations';
 
 const getAmountVariant = amountText => {
@@ -19,7 +21,7 @@ const PriceCell = ({offer, isBest}) => {
       <Text variant={getAmountVariant(amountText)} weight="bold" color={color}>
         {amountText}
       </Text>
-      <Text variant="badge" weight="medium" color={color} numberOfLines={1}>
+      <Text variant="badge" weight="medium" color={color} numberOfLines={1} style={styles.currency}>
         {joinFacts(formatCurrency(offer.currency), isBest && t('comparison.lowest'))}
       </Text>
     </>
@@ -34,3 +36,5 @@ export const createPriceRow = label => ({
   getScore: offer => offer.price,
   Cell: PriceCell,
 });
+
+const styles = StyleSheet.create({currency: {marginTop: -spacing.xs}});

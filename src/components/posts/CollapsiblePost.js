@@ -50,7 +50,7 @@ export const CollapsiblePost = ({post, icon, title, subtitle, isCollapsible, foo
   );
 
   return (
-    <Card style={!hasVisibleDetails && styles.collapsedCard}>
+    <Card style={!hasVisibleDetails && !footer && styles.collapsedCard}>
       {isCollapsible ? (
         <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
           {heading}
