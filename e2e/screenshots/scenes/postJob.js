@@ -20,7 +20,10 @@ test('job form from blank to published', async ({openApp, factory}) => {
   await app.captureScreen('media-camera');
   await app.pressButton('common.close');
   await app.pressButton('media.recordVoice');
-  await app.page.getByRole('timer').getByText(/[3٣]/).waitFor();
+  await app.page
+    .getByRole('timer')
+    .getByText(/[3-9٣-٩]/)
+    .waitFor();
   await app.captureScreen('media-recording');
   await app.pressButton('media.stopRecording');
   await app.getControl('button', 'media.playVoice').hover();

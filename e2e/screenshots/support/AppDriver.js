@@ -77,9 +77,11 @@ export class AppDriver {
 
   /** Resolves with a PNG buffer, taken once no request is pending. */
   async takeScreenshot(options) {
+    // Rendering a response can start more requests, so the count is read on both sides of a paint.
     const countPendingRequests = async () => {
+      const countBeforePaint = this.network.pendingRequestCount;
       await this.page.evaluate(waitForPaint);
-      return this.network.pendingRequestCount;
+      return countBeforePaint + this.network.pendingRequestCount;
     };
     await expect.poll(countPendingRequests, {intervals: [50]}).toBe(0);
     await this.page.evaluate(waitForPaint);
