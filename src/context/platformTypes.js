@@ -66,7 +66,7 @@
  */
 
 /**
- * `denied` means that only the system settings can grant the permission. A refusal after which the
+ * `denied` means that only the system settings can grant the permission. A denial after which the
  * system still shows its dialog leaves the status `undetermined`.
  *
  * @typedef {'undetermined' | 'granted' | 'denied'} PermissionStatus

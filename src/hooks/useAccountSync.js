@@ -5,7 +5,7 @@ import {selectLanguage} from '~redux/preferencesSlice';
 import {selectAccount} from '~redux/sessionSlice';
 import {useGetAccountQuery, useUpdatePreferencesMutation} from '~services/accountApi';
 
-/** Keeps the account current, and tells the server this phone's language and push token. */
+/** Refetches the account, and sends the language and `pushToken` when they differ from it. */
 export const useAccountSync = pushToken => {
   const account = useSelector(selectAccount);
   const language = useSelector(selectLanguage);

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
-/** Has the screen reader speak each new `message`. The `alert` role alone is silent on a phone. */
+/** Announces each new `message` to screen readers, which the native `alert` role does not do. */
 export const useAnnouncement = message => {
   useEffect(() => {
     if (message) {

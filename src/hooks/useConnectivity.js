@@ -11,7 +11,7 @@ import {useAppStateListener} from './useAppStateListener';
 
 const RETRY_INTERVAL_MS = 20_000;
 
-/** Tracks the network, and refetches when the network, the server or the foreground returns. */
+/** Tracks `hasNetwork`. Refetches on entering the foreground, and polls an unreachable server. */
 export const useConnectivity = () => {
   const dispatch = useDispatch();
   const {connectivity} = usePlatform();

@@ -6,7 +6,7 @@ import {selectToken} from '~redux/sessionSlice';
 import {showToast} from '~redux/toastSlice';
 import {useDeleteAccountMutation} from '~services/accountApi';
 
-/** Returns a function that deletes the account on the server, and only then clears the phone. */
+/** Returns a function that deletes the account on the server, and only then the local data. */
 export const useDeleteAccount = () => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
@@ -15,7 +15,7 @@ export const useDeleteAccount = () => {
   const [requestDeletion] = useDeleteAccountMutation();
 
   const deleteAccount = async () => {
-    // The server closes the socket of a deleted account, which would read as an expired session.
+    // The server would close the socket with code 4401, which the app handles as an expired session.
     socketClient.disconnect();
     try {
       await requestDeletion().unwrap();

@@ -5,16 +5,16 @@ import {useFormSubmit} from './useFormSubmit';
 import {useMediaUpload} from './useMediaUpload';
 
 /**
- * A form submission that uploads the draft's attachments and awaits `send(values, mediaKeys)`. It
- * then discards the draft, shows `successMessage` and goes back.
+ * A form submission that uploads the draft's attachments and awaits
+ * `sendRequest(values, mediaKeys)`, then discards the draft, shows `successMessage` and goes back.
  */
-export const useDraftSubmit = (draft, send, successMessage) => {
+export const useDraftSubmit = (draft, sendRequest, successMessage) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const sendWithMedia = useMediaUpload(draft.form);
 
   const sendValues = async values => {
-    await sendWithMedia(mediaKeys => send(values, mediaKeys));
+    await sendWithMedia(mediaKeys => sendRequest(values, mediaKeys));
     draft.discardDraft();
     dispatch(showToast({title: successMessage}));
   };

@@ -24,8 +24,8 @@ const getMediaKeys = ({photos = [], voice}) => ({
 });
 
 /**
- * Returns `sendWithMedia(send)`, which uploads the attachments of `form` and then calls
- * `send({photoKeys, voiceKey})`. Each key is kept in the form, so a retry uploads only the rest.
+ * Returns `sendWithMedia(sendRequest)`, which uploads the attachments of `form` and then calls
+ * `sendRequest({photoKeys, voiceKey})`. The form keeps each key, so a retry skips uploaded files.
  */
 export const useMediaUpload = form => {
   const dispatch = useDispatch();
@@ -61,17 +61,17 @@ export const useMediaUpload = form => {
     return getMediaKeys(form.getValues());
   };
 
-  const sendWithMedia = async send => {
+  const sendWithMedia = async sendRequest => {
     const mediaKeys = await uploadPendingFiles();
     try {
-      return await send(mediaKeys);
+      return await sendRequest(mediaKeys);
     } catch (error) {
       if (error.code !== 'media_unavailable') {
         throw error;
       }
       // The server deletes an upload that stays unattached for 7 days.
       updateAttachments(form, item => (item.fileName ? {...item, mediaKey: null} : item));
-      return send(await uploadPendingFiles());
+      return sendRequest(await uploadPendingFiles());
     }
   };
 

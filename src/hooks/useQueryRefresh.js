@@ -1,33 +1,8 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useState} from 'react';
+import {useDispatch} from 'react-redux';
 import {useColors} from '~context/ThemeContext';
-import {requestRefetch, selectRefetchRequestCount} from '~redux/connectivitySlice';
-import {isLongList} from '~services/pagination';
-
-/** Refetches a query when its screen regains focus, and on `requestRefetch` while it has focus. */
-export const useRefetchOnFocus = ({currentData, refetch}) => {
-  const isFocused = useIsFocused();
-  const refetchRequestCount = useSelector(selectRefetchRequestCount);
-  const isMountedRef = useRef(false);
-  const handledRequestCountRef = useRef(refetchRequestCount);
-
-  const refetchIfNeeded = useEffectEvent(() => {
-    const isRequested = refetchRequestCount !== handledRequestCountRef.current;
-    handledRequestCountRef.current = refetchRequestCount;
-    if (isRequested || !isLongList(currentData)) {
-      refetch();
-    }
-  });
-
-  useEffect(() => {
-    // The query hook itself fetches on mount.
-    if (isFocused && isMountedRef.current) {
-      refetchIfNeeded();
-    }
-    isMountedRef.current = true;
-  }, [isFocused, refetchRequestCount]);
-};
+import {requestRefetch} from '~redux/connectivitySlice';
+import {useRefetchOnFocus} from './useRefetchOnFocus';
 
 /** Adds `useRefetchOnFocus`, and returns `RefreshControl` props that refetch the whole screen. */
 export const useQueryRefresh = query => {

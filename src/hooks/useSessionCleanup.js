@@ -5,8 +5,8 @@ import {deleteUnusedDraftFiles, selectDraftOwnerId} from '~redux/draftsSlice';
 import {selectToken} from '~redux/sessionSlice';
 
 /**
- * Removes what an ended session left outside the store. It also runs at launch, which completes a
- * clean-up that was interrupted.
+ * Deletes the draft files, push token and cached images of an ended session. It also runs at
+ * launch, which completes a clean-up that was interrupted.
  */
 export const useSessionCleanup = () => {
   const dispatch = useDispatch();

@@ -18,7 +18,7 @@ const SYSTEM_PERMISSIONS = {
   },
 };
 
-const toPermissionStatus = resultByPermission => {
+const convertToPermissionStatus = resultByPermission => {
   const results = Object.values(resultByPermission);
   if (results.includes(RESULTS.GRANTED)) {
     return 'granted';
@@ -36,12 +36,12 @@ export const createPermissions = () => {
 
   return {
     getStatus: async name => {
-      const status = toPermissionStatus(await checkMultiple(systemPermissions[name]));
+      const status = convertToPermissionStatus(await checkMultiple(systemPermissions[name]));
       const wasDenied = lastRequestStatuses.get(name) === 'denied';
       return status === 'undetermined' && wasDenied ? 'denied' : status;
     },
     requestPermission: async name => {
-      const status = toPermissionStatus(await requestMultiple(systemPermissions[name]));
+      const status = convertToPermissionStatus(await requestMultiple(systemPermissions[name]));
       lastRequestStatuses.set(name, status);
       return status;
     },

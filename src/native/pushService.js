@@ -9,7 +9,7 @@ const TOKEN_LENGTH = 32;
 const CHANNEL_ID = 'updates';
 
 /** Notifee throws for a null or undefined value in `data`. */
-const toNotificationData = target => {
+const convertToNotificationData = target => {
   const entries = Object.entries(target).filter(([, id]) => Boolean(id));
   return Object.fromEntries(entries);
 };
@@ -34,7 +34,7 @@ const displayNotice = async ({title, body, channelName, target}) => {
   await notifee.displayNotification({
     title: escapeText(title),
     body: escapeText(body),
-    data: toNotificationData(target),
+    data: convertToNotificationData(target),
     android: {channelId: CHANNEL_ID, smallIcon: 'ic_notification', pressAction: {id: 'default'}},
     ios: {sound: 'default'},
   });

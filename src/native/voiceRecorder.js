@@ -1,5 +1,6 @@
 import {Dirs} from 'react-native-file-access';
 import Sound from 'react-native-nitro-sound';
+import {clampNumber} from '~utils/numbers';
 
 // AAC in an MPEG-4 container: mono, 22,050 Hz, 64 kbit/s.
 const AUDIO_SETTINGS = {AudioQuality: 'low'};
@@ -8,10 +9,8 @@ const PROGRESS_INTERVAL_SECONDS = 0.1;
 const SILENCE_DECIBELS = -60;
 
 /** Maps the range from `SILENCE_DECIBELS` to 0 dB onto the range from 0 to 1. */
-const toLevel = (decibels = SILENCE_DECIBELS) => {
-  const level = 1 - decibels / SILENCE_DECIBELS;
-  return Math.min(1, Math.max(0, level));
-};
+const convertToLevel = (decibels = SILENCE_DECIBELS) =>
+  clampNumber(1 - decibels / SILENCE_DECIBELS, 0, 1);
 
 /** @returns {import('~context/platformTypes').VoiceRecorder} */
 export const createVoiceRecorder = () => {
@@ -28,7 +27,7 @@ export const createVoiceRecorder = () => {
       elapsedMs = 0;
       Sound.addRecordBackListener(({currentPosition, currentMetering}) => {
         elapsedMs = currentPosition;
-        onProgress({elapsedMs, level: toLevel(currentMetering)});
+        onProgress({elapsedMs, level: convertToLevel(currentMetering)});
       });
     },
     stopRecording: async () => {

@@ -2,7 +2,7 @@ import {useAccountSync} from '~hooks/useAccountSync';
 import {useLiveUpdates} from '~hooks/useLiveUpdates';
 import {usePushNotices} from '~hooks/usePushNotices';
 
-/** Runs what a signed-in account needs on every screen. */
+/** Mounts the hooks that run for the whole of a signed-in session. */
 export const SessionEffects = () => {
   const pushToken = usePushNotices();
   useAccountSync(pushToken);

@@ -19,7 +19,7 @@ export const api = createApi({
   // Entries without a subscriber are the offline cache; `cacheTransform` bounds what is stored.
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
-  // The default waits until no request is pending, which would hold events back during an upload.
+  // The default waits until no request is pending, which would defer refetches during an upload.
   invalidationBehavior: 'immediately',
   extractRehydrationInfo: (action, {reducerPath}) =>
     action.type === REHYDRATE && action.key === reducerPath ? action.payload?.queries : undefined,
@@ -31,11 +31,10 @@ export const cacheResponseAs =
   endpointName =>
   async (_arg, {dispatch, queryFulfilled}) => {
     // The caller of the mutation handles a rejection.
-    const [{value: response}] = await Promise.allSettled([queryFulfilled]);
-    if (response) {
-      dispatch(
-        api.util.upsertQueryEntries([{endpointName, arg: response.data.id, value: response.data}]),
-      );
+    const [result] = await Promise.allSettled([queryFulfilled]);
+    if (result.status === 'fulfilled') {
+      const record = result.value.data;
+      dispatch(api.util.upsertQueryEntries([{endpointName, arg: record.id, value: record}]));
     }
   };
 

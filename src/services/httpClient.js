@@ -47,7 +47,7 @@ export const executeQuery = async (config, {dispatch, getState, extra, signal, t
     dispatch(expireSession());
   }
   // RTK Query keeps cached data after an error. Null overwrites it, so that a revoked contact is
-  // removed from the phone.
+  // removed from the cache and from storage.
   if (type === 'query' && (status === 403 || status === 404)) {
     return {data: null};
   }

@@ -65,7 +65,8 @@ export const createSocketClient = apiUrl => {
       }
     };
 
-    // A mobile network can drop a connection without closing it. One silent interval detects that.
+    // A mobile network can drop a connection without closing it. An interval in which no message
+    // arrives therefore triggers a reconnection.
     heartbeatTimer = setInterval(() => {
       if (hasReceivedMessage) {
         hasReceivedMessage = false;

@@ -17,8 +17,8 @@ const getRequestTags = ({requestId}) => [
 ];
 
 /**
- * Builds an `invalidatesTags` option. A refusal invalidates too, since it shows that the cache is
- * stale. A network or server error does not: invalidation deletes entries that are needed offline.
+ * Builds an `invalidatesTags` option. A 4xx response invalidates too, since it implies a stale
+ * cache. A network or server error does not: invalidation deletes entries that are needed offline.
  */
 export const invalidateOnResponse = getTags => (_result, error, arg) =>
   !error || error.status < 500 ? getTags(arg) : [];

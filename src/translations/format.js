@@ -95,7 +95,7 @@ export const formatDate = dateOrTimestamp => {
   return isYearAmbiguous ? t('format.dateWithYear', values) : t('format.date', values);
 };
 
-/** `date` and `today` are `YYYY-MM-DD` in the market's time zone. */
+/** Both arguments have the format `YYYY-MM-DD`. `today` is the result of `selectToday`. */
 export const formatCalendarDate = (date, today) => {
   if (date === today) {
     return t('format.today');

@@ -1,5 +1,5 @@
 /**
- * A photo or voice note. It has `fileName` while a copy is on the phone, and `mediaKey` once it is
+ * A photo or voice note. It has `fileName` while a draft file exists, and `mediaKey` once it is
  * uploaded. A form holds its attachments in the fields `photos` and `voice`.
  *
  * @typedef {{fileName?: string, mediaKey?: string, durationSeconds?: number, caption?: string}} Attachment

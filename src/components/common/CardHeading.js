@@ -6,15 +6,15 @@ import {UserText} from './UserText';
 
 /**
  * A title and a subtitle between an optional `leading` and an optional `trailing` element. A narrow
- * layout has room for only one of them, and keeps `trailing`.
+ * layout fits only one of them, and keeps `trailing`.
  */
 export const CardHeading = ({leading, title, titleLineCount, subtitle, trailing}) => {
   const isNarrowLayout = useIsNarrowLayout();
-  const hasRoomForLeading = !isNarrowLayout || !trailing;
+  const isLeadingVisible = !isNarrowLayout || !trailing;
 
   return (
     <Row gap="md" style={styles.row}>
-      {hasRoomForLeading && leading}
+      {isLeadingVisible && leading}
       <Column isFlexible>
         <Row style={styles.row}>
           <UserText variant="heading" numberOfLines={titleLineCount} style={styles.title}>

@@ -14,7 +14,7 @@ import {bodyStyle} from './ScrollBody';
 import {Skeleton} from './Skeleton';
 
 /** Renders an infinite query in each of its states. `header` stays above the items. */
-export const PaginatedList = ({query, header, emptyState, renderItem, bottomSpace}) => {
+export const PaginatedList = ({query, header, emptyState, renderItem, bottomPadding}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOnline = useSelector(selectIsOnline);
@@ -65,7 +65,7 @@ export const PaginatedList = ({query, header, emptyState, renderItem, bottomSpac
       ListEmptyComponent={renderPlaceholder()}
       ListHeaderComponent={isOnline && !header ? null : listHeader}
       ListFooterComponent={
-        <Column style={{paddingBottom: bottomSpace}}>
+        <Column style={{paddingBottom: bottomPadding}}>
           {hasNextPage && (
             <Button
               variant="link"

@@ -9,7 +9,7 @@ import {BrandMark} from './BrandMark';
 // The size of the mark on the native launch screen.
 const MARK_SIZE = 96;
 
-/** Takes over from the native launch screen, which it matches, and fades out. */
+/** Replaces the native launch screen with an identical view, which then fades out. */
 export const SplashOverlay = () => {
   const styles = useStyles();
   const {splash} = usePlatform();

@@ -15,7 +15,7 @@ import {UserText} from './UserText';
 
 const VISIBLE_DURATION_MS = 3500;
 
-/** Shows the current toast. One without a `target` lets touches through to the header under it. */
+/** Shows the current toast. Without a `target`, it passes pointer events to the view under it. */
 export const Toast = () => {
   const styles = useStyles();
   const openPost = useOpenPost();

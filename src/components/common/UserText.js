@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {detectDirection} from '~utils/text';
 import {Text} from './Text';
 
-/** Text that a user wrote. It runs in its own direction, from the start of the layout. */
+/** User-generated text in its own writing direction, aligned to the start of the layout. */
 export const UserText = ({children, style, ...textProps}) => (
   <View style={[styles.container, style]}>
     <Text direction={detectDirection(children)} style={styles.text} {...textProps}>

@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {Row} from './Layout';
 import {Text} from './Text';
 
-/** The label wraps first. A value that leaves it too little room moves to its own line. */
+/** `label` wraps first. `value` moves to its own line if `label` would get under 40% of the row. */
 export const ValueRow = ({label, value, color, isTotal = false}) => (
   <Row accessible isWrapping gap="xs" style={styles.row}>
     <Text color={color} weight={isTotal ? 'semibold' : 'regular'} style={styles.label}>

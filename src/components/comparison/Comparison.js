@@ -40,7 +40,7 @@ export const Comparison = ({title, offers, sortOptions, ...tableProps}) => {
 
   return (
     <>
-      {/* The announcement fits in this row, so it does not push the table down. */}
+      {/* The announcement fits in this row, so it causes no layout shift of the table. */}
       <Row style={styles.titleRow}>
         <Column isFlexible>
           {announcement ? (

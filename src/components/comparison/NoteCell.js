@@ -43,7 +43,9 @@ const NoteCell = ({offer}) => {
   }
   return (
     <Row gap="xxs">
-      {voice && <VoiceNoteButton key={voice.mediaKey} voice={voice} isIconOnly={offer.note} />}
+      {voice && (
+        <VoiceNoteButton key={voice.mediaKey} voice={voice} isIconOnly={Boolean(offer.note)} />
+      )}
       {offer.note && (
         <NoteButton
           icon="text"

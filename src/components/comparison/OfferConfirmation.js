@@ -5,8 +5,8 @@ import {PriceBreakdown} from './PriceBreakdown';
 import {ProviderHeading} from './ProviderHeading';
 
 /**
- * Sheet content that confirms a hire or an acceptance. `unavailableCode` is the error that the
- * server would return, when the app knows it already.
+ * Sheet content that confirms a hire or an acceptance. `unavailableCode` is the error code that the
+ * server would return, if the cached data already shows that `offer` is unavailable.
  */
 export const OfferConfirmation = ({offer, texts, unavailableCode, onConfirm, onClose}) => {
   const {t} = useTranslation();

@@ -8,8 +8,8 @@ const createOrder = (offers, sortOption) => ({
 });
 
 /**
- * Sorts offers only when the user asks. In between, a new offer is appended and an edited one keeps
- * its provider's column, so that no column moves under a finger.
+ * Sorts `offers` only on mount and on `sortColumns`. In between, a new offer is appended and an
+ * edited one keeps its provider's index, so that an update cannot reorder columns during a press.
  */
 export const useColumnOrder = (offers, sortOptions) => {
   const [order, setOrder] = useState(() => createOrder(offers, sortOptions[0]));

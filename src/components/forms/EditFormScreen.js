@@ -48,7 +48,7 @@ const UnsavedChangesGuard = ({isSavedRef}) => {
 
 /**
  * A form that edits a stored record. It uploads new attachments, awaits `onSave(values, mediaKeys)`
- * and goes back. Leaving with unsaved changes asks first.
+ * and navigates back. Navigating away with unsaved changes requires a confirmation.
  */
 export const EditFormScreen = ({title, form, onSave, children}) => {
   const {t} = useTranslation();

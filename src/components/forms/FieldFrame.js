@@ -11,7 +11,7 @@ const FieldError = ({message}) => {
   );
 };
 
-/** The label above a control, and its error below. `note` stands at the end of the label's line. */
+/** The label above a control, and its error below. `note` is at the end of the label row. */
 export const FieldFrame = ({ref, label, note, errorMessage, style, children}) => (
   <Column ref={ref} collapsable={false} style={[styles.frame, style]}>
     {label && (

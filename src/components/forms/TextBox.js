@@ -39,7 +39,7 @@ export const TextBox = ({
 
   const visibleText = field.value || (inputProps.placeholder ?? '');
   const {fontSize} = textVariants[variant];
-  // A bold placeholder would read as an entered value.
+  // A bold placeholder would be mistaken for an entered value.
   const weight = field.value ? textVariants[variant].weight : 'regular';
   // Unlike `Text`, `TextInput` does not mirror its alignment.
   const startSide = getLanguageDirection() === 'rtl' ? 'right' : 'left';

@@ -14,7 +14,7 @@ import {validateLength} from './validation';
 const COUNTER_THRESHOLD = 0.75;
 
 /**
- * A labelled text input. Text beyond `maxLength` is refused with a message and never cut off.
+ * A labelled text input. Text beyond `maxLength` fails validation and is never truncated.
  * `isPublic` marks text that other users read before a hire, and warns if it holds a phone number.
  */
 export const TextField = ({

@@ -10,14 +10,7 @@ import {useField} from './useField';
  * A required choice among icon tiles. The value is one key of `icons` or, with `isMultiple`, an array
  * of keys.
  */
-export const TileGridField = ({
-  name,
-  label,
-  icons,
-  getLabel,
-  isMultiple = false,
-  requiredMessage,
-}) => {
+export const TileGridField = ({name, icons, getLabel, isMultiple = false, requiredMessage}) => {
   const styles = useStyles();
   const isNarrowLayout = useIsNarrowLayout();
   const {value, onChange, errorMessage, frameRef} = useField({
@@ -37,7 +30,7 @@ export const TileGridField = ({
   };
 
   return (
-    <FieldFrame ref={frameRef} label={label} errorMessage={errorMessage}>
+    <FieldFrame ref={frameRef} errorMessage={errorMessage}>
       <View style={styles.grid}>
         {Object.entries(icons).map(([key, icon]) => {
           const isSelected = selectedKeys.includes(key);

@@ -4,7 +4,7 @@ import {useScrollToView} from '~components/common';
 
 /**
  * Connects a field to the enclosing form. When the form focuses the field, as it does for the first
- * invalid one, the view of `frameRef` scrolls into sight and `inputRef` takes the keyboard.
+ * invalid one, `frameRef` is scrolled into view and `inputRef` receives the focus.
  */
 export const useField = ({name, validate, deps}) => {
   const {field, fieldState} = useController({name, rules: {validate, deps}});

@@ -17,11 +17,11 @@ import {PhotoGrid} from './PhotoGrid';
 import {RemovePhotoButton} from './RemovePhotoButton';
 import {UploadProgress} from './UploadProgress';
 
-const getGridLayout = ({maxCount, hasRoom, isNarrowLayout}) => {
+const getGridLayout = ({maxCount, canAddPhoto, isNarrowLayout}) => {
   if (maxCount > 1) {
     return {columnCount: isNarrowLayout ? 3 : 4, aspectRatio: 1};
   }
-  return {columnCount: hasRoom ? 2 : 1, aspectRatio: 3 / 2};
+  return {columnCount: canAddPhoto ? 2 : 1, aspectRatio: 3 / 2};
 };
 
 const SourceTile = ({icon, label, aspectRatio, onPress}) => (
@@ -47,8 +47,8 @@ export const PhotosField = ({label, maxCount, requiredMessage}) => {
     validate: attachments => (attachments.length > 0 ? undefined : requiredMessage),
   });
   const photos = field.value;
-  const hasRoom = photos.length < maxCount;
-  const {columnCount, aspectRatio} = getGridLayout({maxCount, hasRoom, isNarrowLayout});
+  const canAddPhoto = photos.length < maxCount;
+  const {columnCount, aspectRatio} = getGridLayout({maxCount, canAddPhoto, isNarrowLayout});
 
   const addPhoto = async uri => {
     const fileName = `${nanoid()}.jpg`;
@@ -56,9 +56,9 @@ export const PhotosField = ({label, maxCount, requiredMessage}) => {
     field.onChange([...getValues('photos'), {fileName}]);
   };
 
-  const gallery = useAsyncAction(async () => {
-    const picking = photoPicker.pickPhotos(maxCount - photos.length);
-    for (const uri of await assignErrorCode(picking, 'photo_failed')) {
+  const galleryImport = useAsyncAction(async () => {
+    const urisPromise = photoPicker.pickPhotos(maxCount - photos.length);
+    for (const uri of await assignErrorCode(urisPromise, 'photo_failed')) {
       await addPhoto(uri);
     }
   });
@@ -85,7 +85,7 @@ export const PhotosField = ({label, maxCount, requiredMessage}) => {
         columnCount={columnCount}
         aspectRatio={aspectRatio}
         renderAccessory={renderControls}>
-        {hasRoom && !cameraPermission.isDenied && (
+        {canAddPhoto && !cameraPermission.isDenied && (
           <SourceTile
             icon="camera-outline"
             label={t('media.camera')}
@@ -93,17 +93,17 @@ export const PhotosField = ({label, maxCount, requiredMessage}) => {
             onPress={openCamera}
           />
         )}
-        {hasRoom && (
+        {canAddPhoto && (
           <SourceTile
             icon="image-outline"
             label={t('media.gallery')}
             aspectRatio={aspectRatio}
-            onPress={gallery.runAction}
+            onPress={galleryImport.runAction}
           />
         )}
       </PhotoGrid>
-      <ErrorBanner error={gallery.error} />
-      {hasRoom && cameraPermission.isDenied && (
+      <ErrorBanner error={galleryImport.error} />
+      {canAddPhoto && cameraPermission.isDenied && (
         <PermissionHint icon="camera-off-outline" message={t('media.cameraDenied')} />
       )}
       {isCameraOpen && (

@@ -4,7 +4,7 @@ import {Icon, Touchable} from '~components/common';
 import {createStyles} from '~context/ThemeContext';
 import {radii, sizes, spacing} from '~theme';
 
-/** Sits on the top corner of a `PhotoGrid` cell. */
+/** Absolutely positioned in the top end corner of a `PhotoGrid` cell. */
 export const RemovePhotoButton = ({onPress}) => {
   const {t} = useTranslation();
   const styles = useStyles();

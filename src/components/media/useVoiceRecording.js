@@ -53,7 +53,10 @@ export const useVoiceRecording = onRecorded => {
     await dispatch(flushDrafts());
   };
 
-  const {runAction, error} = useAsyncAction(step => assignErrorCode(step(), 'recording_failed'));
+  // Starting and saving share one action, so they cannot overlap and have a single `error`.
+  const {runAction, error} = useAsyncAction(runStep =>
+    assignErrorCode(runStep(), 'recording_failed'),
+  );
 
   const stopRecording = () => {
     if (isRecording) {

@@ -12,7 +12,7 @@ import {
 } from '~components/common';
 import {PinMap} from '~components/location';
 import {useLinks} from '~hooks/useLinks';
-import {useRefetchOnFocus} from '~hooks/useQueryRefresh';
+import {useRefetchOnFocus} from '~hooks/useRefetchOnFocus';
 import {useGetContactQuery} from '~services/contactsApi';
 import {spacing} from '~theme';
 import {formatPhone, isolateLeftToRight} from '~translations';

@@ -2,7 +2,7 @@ import {Banner, GoBackButton} from '~components/common';
 import {FormScreen} from '~components/forms';
 import {SendPriceButton} from './OfferPrice';
 
-/** The form of a quote or a reply. With `closedMessage` the post takes no more offers. */
+/** The form of a quote or a reply. `closedMessage` is set when the post accepts no more offers. */
 export const OfferFormScreen = ({submission, closedMessage, children, ...formScreenProps}) => (
   <FormScreen
     submission={closedMessage ? {} : submission}

@@ -23,7 +23,7 @@ export const EarningsBanner = () => {
   );
 };
 
-/** Shows the parsed price, so that a misreading is visible before it is sent. */
+/** The label includes the parsed `price`, so the user can check it against the typed text. */
 export const SendPriceButton = ({label, ...buttonProps}) => {
   const {t} = useTranslation();
   const price = useFormattedPrice();

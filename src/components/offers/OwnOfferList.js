@@ -2,17 +2,17 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipGroup, PaginatedList} from '~components/common';
 import {useContactPrefetch} from '~hooks/useContactPrefetch';
-import {useRefetchOnFocus} from '~hooks/useQueryRefresh';
+import {useRefetchOnFocus} from '~hooks/useRefetchOnFocus';
 import {flattenPages} from '~services/pagination';
 
 /**
  * A pro's quotes or a shop's replies, one status at a time. `endpoint` is an infinite query that
- * takes the status, and `wonStatus` is the status of a chosen offer. `getOngoingTarget(offer)`
- * returns the contact target of a won offer whose work is not finished, and null otherwise.
+ * takes the status, and `chosenStatus` is the status of a chosen offer. `getOngoingTarget(offer)`
+ * returns the contact target of a chosen offer whose work is not finished, and null otherwise.
  */
 export const OwnOfferList = ({
   endpoint,
-  wonStatus,
+  chosenStatus,
   getOngoingTarget,
   renderItem,
   renderEmptyState,
@@ -20,14 +20,14 @@ export const OwnOfferList = ({
   const {t} = useTranslation();
   const [selectedStatus, setSelectedStatus] = useState(null);
 
-  const wonQuery = endpoint.useInfiniteQuery(wonStatus);
-  useRefetchOnFocus(wonQuery);
-  const ongoingTargets = flattenPages(wonQuery.data).map(getOngoingTarget).filter(Boolean);
-  useContactPrefetch(ongoingTargets, wonQuery.fulfilledTimeStamp);
+  const chosenQuery = endpoint.useInfiniteQuery(chosenStatus);
+  useRefetchOnFocus(chosenQuery);
+  const ongoingTargets = flattenPages(chosenQuery.data).map(getOngoingTarget).filter(Boolean);
+  useContactPrefetch(ongoingTargets, chosenQuery.fulfilledTimeStamp);
 
-  const status = selectedStatus ?? (ongoingTargets.length > 0 ? wonStatus : 'sent');
+  const status = selectedStatus ?? (ongoingTargets.length > 0 ? chosenStatus : 'sent');
   const query = endpoint.useInfiniteQuery(status);
-  const statusOptions = ['sent', wonStatus, 'declined', 'withdrawn'].map(value => ({
+  const statusOptions = ['sent', chosenStatus, 'declined', 'withdrawn'].map(value => ({
     value,
     label: t(`statuses.${value}`),
   }));

@@ -23,8 +23,8 @@ import {
 } from '~translations';
 
 /**
- * A job in a pro's feed or a request in a shop's inbox. `term` is the one fact that an offer depends
- * on. `sentLabel` replaces the offer button once the user has an offer.
+ * A job in a pro's feed or a request in a shop's inbox. `term` is the budget or the needed-by
+ * date, as `{label, value}`. `sentLabel` replaces the offer button once the user has an offer.
  */
 export const NearbyPostCard = ({
   post,

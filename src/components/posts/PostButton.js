@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Button} from '~components/common';
 import {radii, shadows, sizes, spacing} from '~theme';
 
-/** The space that a list needs at its end to scroll clear of the button. */
+/** The bottom padding with which the button does not cover the last item of a list. */
 export const POST_BUTTON_CLEARANCE = sizes.control;
 
 export const PostButton = ({onPress}) => {

@@ -9,7 +9,7 @@ import {
   ValueRow,
 } from '~components/common';
 import {AreaCard} from '~components/location';
-import {WonContactCard} from '~components/offers';
+import {OwnerContactCard} from '~components/offers';
 import {PostNote, PostPhotos} from '~components/posts';
 import {useFeedJob} from '~hooks/usePostQueries';
 import {formatJobClosure} from '~screens/quotes/quoteFormat';
@@ -44,7 +44,7 @@ export const FeedJobScreen = ({navigation, route}) => {
       query={jobQuery}>
       {closedMessage && <Banner tone="accent" icon="information-outline" message={closedMessage} />}
       {isHiredPro && (
-        <WonContactCard
+        <OwnerContactCard
           title={t('feed.youAreHired')}
           target={{jobId}}
           price={quote.price}

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Banner, Button, DetailScreen, IconButton} from '~components/common';
 import {useOwnJob} from '~hooks/usePostQueries';
-import {useRefetchOnFocus} from '~hooks/useQueryRefresh';
+import {useRefetchOnFocus} from '~hooks/useRefetchOnFocus';
 import {JOB_DRAFT_KEY, selectHasDraft} from '~redux/draftsSlice';
 import {formatJobClosure} from '~screens/quotes/quoteFormat';
 import {useListJobQuotesQuery} from '~services/quotesApi';

@@ -31,7 +31,7 @@ export const MyRequestsScreen = ({navigation}) => {
         renderItem={renderRequest}
         header={<NoCommissionBanner message={t('promise.payShop')} />}
         emptyState={emptyState}
-        bottomSpace={POST_BUTTON_CLEARANCE}
+        bottomPadding={POST_BUTTON_CLEARANCE}
       />
       {role === 'client' ? <PostMenuButton /> : <PostButton onPress={openForm} />}
     </TabScreen>

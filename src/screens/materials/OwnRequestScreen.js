@@ -4,7 +4,7 @@ import {Banner, DetailScreen, Divider, NoCommissionBanner} from '~components/com
 import {ChosenOffer} from '~components/offers';
 import {CollapsiblePost, PostAddress, PostPhotos} from '~components/posts';
 import {useOwnRequest} from '~hooks/usePostQueries';
-import {useRefetchOnFocus} from '~hooks/useQueryRefresh';
+import {useRefetchOnFocus} from '~hooks/useRefetchOnFocus';
 import {useListRequestRepliesQuery} from '~services/repliesApi';
 import {joinFacts} from '~translations';
 import {AcceptSheet} from './components/AcceptSheet';

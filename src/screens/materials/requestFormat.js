@@ -4,7 +4,7 @@ const {t} = i18n;
 
 const MAX_TITLE_NAME_COUNT = 3;
 
-// Item names often contain commas.
+// The separator is not a comma, because item names often contain one.
 export const formatRequestTitle = ({items}) =>
   items
     .slice(0, MAX_TITLE_NAME_COUNT)

@@ -18,7 +18,7 @@ export const NotificationListScreen = ({navigation}) => {
   const [markNotificationsRead] = useMarkNotificationsReadMutation();
   const {data, isSuccess, isFetching} = notificationsQuery;
 
-  // Only a freshly fetched list marks: the user has not seen what a cached one lacks.
+  // The mutation marks every notification, so it waits for the refetch of a cached list.
   const isShowingUnread =
     isFocused && isSuccess && !isFetching && flattenPages(data).some(item => !item.isRead);
 

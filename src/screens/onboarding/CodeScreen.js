@@ -19,6 +19,7 @@ export const CodeScreen = ({route}) => {
   const inputRef = useRef(null);
   const [code, setCode] = useState('');
   const [resendCount, setResendCount] = useState(0);
+  // Verifying and resending share one action, so they cannot overlap and have a single `error`.
   const {runAction, error} = useAsyncAction(sendRequest => sendRequest());
 
   const clearCode = () => inputRef.current?.setValue('');

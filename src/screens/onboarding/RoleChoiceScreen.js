@@ -18,7 +18,7 @@ export const RoleChoiceScreen = ({navigation, form}) => {
   const {t} = useTranslation();
   const endSession = useSignOut();
 
-  const selectRole = role => {
+  const startRoleSetup = role => {
     form.setValue('role', role);
     navigation.navigate('SetupStep', {role, sectionIndex: 0});
   };
@@ -28,7 +28,7 @@ export const RoleChoiceScreen = ({navigation, form}) => {
       <ScrollBody>
         <StepIntro title={t('setup.roleTitle')} message={t('setup.roleMessage')} />
         {Object.entries(ROLE_ICONS).map(([role, icon]) => (
-          <Card key={role} onPress={() => selectRole(role)}>
+          <Card key={role} onPress={() => startRoleSetup(role)}>
             <Row>
               <Column isFlexible>
                 <FeatureRow

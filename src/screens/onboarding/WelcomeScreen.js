@@ -25,7 +25,7 @@ export const WelcomeScreen = ({navigation}) => {
       <WelcomeHeader isRounded={isShortLayout} />
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
         {!isShortLayout && <WelcomeHero />}
-        <Column gap="lg" style={styles.pitch}>
+        <Column gap="lg" style={styles.features}>
           <Text role="heading" variant="display">
             {t('welcome.title')}
           </Text>
@@ -60,5 +60,5 @@ export const WelcomeScreen = ({navigation}) => {
 
 const styles = StyleSheet.create({
   scrollContent: {flexGrow: 1},
-  pitch: {flexGrow: 1, justifyContent: 'center', padding: spacing.lg},
+  features: {flexGrow: 1, justifyContent: 'center', padding: spacing.lg},
 });

@@ -2,12 +2,12 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, Button, DetailScreen, PaginatedList, Screen, Section} from '~components/common';
-import {useRefetchOnFocus} from '~hooks/useQueryRefresh';
+import {useRefetchOnFocus} from '~hooks/useRefetchOnFocus';
 import {HireSheet} from '~screens/jobs/components/HireSheet';
 import {useGetProQuery, useListProReviewsInfiniteQuery} from '~services/prosApi';
 import {useListJobQuotesQuery} from '~services/quotesApi';
 import {formatPrice} from '~translations';
-import {ProIdentityCard} from './components/IdentityCard';
+import {ProIdentityCard} from './components/ProIdentityCard';
 import {ProReviewCard} from './components/ProReviewCard';
 import {WorkGallery} from './components/WorkGallery';
 

@@ -23,7 +23,7 @@ export const MyQuotesScreen = ({navigation}) => {
     <TabScreen title={t('tabs.MyQuotes')} subtitle={t('promise.keepEverything')}>
       <OwnOfferList
         endpoint={quotesApi.endpoints.listOwnQuotes}
-        wonStatus="hired"
+        chosenStatus="hired"
         getOngoingTarget={getOngoingJobTarget}
         renderItem={renderQuote}
         renderEmptyState={renderEmptyState}

@@ -9,7 +9,7 @@ import {
   IconTile,
 } from '~components/common';
 import {AreaCard} from '~components/location';
-import {WonContactCard} from '~components/offers';
+import {OwnerContactCard} from '~components/offers';
 import {PostPhotos} from '~components/posts';
 import {useInboxRequest} from '~hooks/usePostQueries';
 import {RequestItems} from '~screens/materials/components/RequestItems';
@@ -44,7 +44,7 @@ export const InboxRequestScreen = ({navigation, route}) => {
       query={requestQuery}>
       {closedMessage && <Banner tone="accent" icon="information-outline" message={closedMessage} />}
       {isAcceptedShop && (
-        <WonContactCard
+        <OwnerContactCard
           title={t('inbox.youAreAccepted')}
           target={{requestId}}
           price={reply.totalPrice}

@@ -26,7 +26,7 @@ export const MyRepliesScreen = ({navigation}) => {
     <TabScreen title={t('tabs.MyReplies')} subtitle={t('promise.keepEverything')}>
       <OwnOfferList
         endpoint={repliesApi.endpoints.listOwnReplies}
-        wonStatus="accepted"
+        chosenStatus="accepted"
         getOngoingTarget={reply => getOngoingDeliveryTarget(reply, today)}
         renderItem={renderReply}
         renderEmptyState={renderEmptyState}

@@ -8,25 +8,8 @@ import {useInboxRequest} from '~hooks/usePostQueries';
 import {RequestItems} from '~screens/materials/components/RequestItems';
 import {formatRequestTitle, formatRequestClosure} from '~screens/materials/requestFormat';
 import {useSendReplyMutation} from '~services/repliesApi';
-import {formatFieldNumber} from '~translations';
-import {readNumber} from '~utils/numbers';
-import {trimToNull} from '~utils/text';
 import {DeliveryTimeField} from './components/DeliveryTimeField';
-
-const DEFAULT_DELIVERY_HOURS = 24;
-
-const getReplyValues = reply => ({
-  price: formatFieldNumber(reply?.totalPrice),
-  deliveryHours: formatFieldNumber(reply?.deliveryHours ?? DEFAULT_DELIVERY_HOURS),
-  note: reply?.note ?? '',
-});
-
-/** @returns {import('~services/generated/apiSchema').ReplyInput} */
-const buildReplyBody = values => ({
-  totalPrice: readNumber(values.price),
-  deliveryHours: readNumber(values.deliveryHours),
-  note: trimToNull(values.note),
-});
+import {buildReplyBody, getReplyValues} from './replyForm';
 
 const ReplyForm = ({request}) => {
   const {t} = useTranslation();

@@ -9,7 +9,7 @@ import {TRADE_ICONS} from '~config/catalog';
 import {MAX_DESCRIPTION_LENGTH, MAX_PHOTO_COUNT, TITLE_LENGTH} from '~config/limits';
 import {BudgetFields} from './BudgetFields';
 
-const MaterialRequestOffer = () => {
+const MaterialRequestBanner = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const trade = useWatch({name: 'trade'});
@@ -43,7 +43,7 @@ export const JobFields = () => {
           getLabel={trade => t(`trades.${trade}`)}
           requiredMessage={t('validation.tradeRequired')}
         />
-        <MaterialRequestOffer />
+        <MaterialRequestBanner />
       </Section>
       <Section title={t('jobForm.problemTitle')}>
         <Card>

@@ -5,7 +5,7 @@ import {formatCalendarDate, formatNumber, formatRating, i18n} from '~translation
 
 const {t} = i18n;
 
-// Ratings rank by the displayed decimal, so two that read the same are a tie.
+// Ratings rank by the displayed decimal, so two equal labels get the same score.
 export const getRatingScore = ({pro}) =>
   pro.ratingCount > 0 ? -Math.round(pro.ratingAvg * 10) : null;
 

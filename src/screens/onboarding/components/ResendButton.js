@@ -13,7 +13,7 @@ export const ResendButton = ({isBusy, onPress}) => {
   const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);
 
   useEffect(() => {
-    // Timers pause while the user reads the message in another app; the clock does not.
+    // Timers pause while the app is in the background, so the countdown uses `Date.now()`.
     const deadline = Date.now() + RESEND_DELAY_SECONDS * 1000;
     const timer = setInterval(
       () => setRemainingSeconds(Math.max(Math.round((deadline - Date.now()) / 1000), 0)),

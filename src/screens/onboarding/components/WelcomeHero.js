@@ -43,7 +43,7 @@ export const WelcomeHeader = ({isRounded}) => {
   );
 };
 
-/** A home that receives three prices. */
+/** An illustration of a house with three sample prices. */
 export const WelcomeHero = () => {
   const styles = useStyles();
   const colors = useColors();

@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Avatar, Badge, Card, Column, Divider, Icon, Row, Text, UserText} from '~components/common';
+import {Avatar, Card, Column, Divider, Icon, Row, Text, UserText} from '~components/common';
 import {ARABIC_LINE_HEIGHT_RATIO, textVariants} from '~theme';
-import {formatList, formatName, formatNumber, formatRating, joinFacts} from '~translations';
+import {formatName} from '~translations';
 
 const MAX_TITLE_NAME_LENGTH = 24;
 
@@ -37,35 +36,6 @@ export const IdentityCard = ({userId, name, description, badge, statistics}) => 
     </Row>
   </Card>
 );
-
-/** @param {{pro: import('~services/generated/apiSchema').PublicPro}} props */
-export const ProIdentityCard = ({pro}) => {
-  const {t} = useTranslation();
-  const trades = formatList(pro.trades.map(trade => t(`trades.${trade}`)));
-  const rating =
-    pro.ratingCount > 0
-      ? {value: formatRating(pro.ratingAvg), icon: 'star'}
-      : {value: t('pro.new')};
-  const badge = pro.verified ? (
-    <Badge tone="success" icon="check-decagram" label={t('pro.licenceVerified')} />
-  ) : (
-    <Badge tone="accent" icon="clock-outline" label={t('pro.licencePending')} />
-  );
-
-  return (
-    <IdentityCard
-      userId={pro.id}
-      name={pro.displayName}
-      description={joinFacts(t(`proKinds.${pro.kind}`), trades)}
-      badge={badge}
-      statistics={[
-        {label: t('pro.rating'), ...rating},
-        {label: t('pro.reviews'), value: formatNumber(pro.ratingCount)},
-        {label: t('pro.jobsDone'), value: formatNumber(pro.jobsDone)},
-      ]}
-    />
-  );
-};
 
 const styles = StyleSheet.create({
   details: {alignItems: 'flex-start'},

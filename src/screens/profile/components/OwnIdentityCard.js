@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {formatList, formatNumber, formatPhone} from '~translations';
-import {IdentityCard, ProIdentityCard} from './IdentityCard';
+import {IdentityCard} from './IdentityCard';
+import {ProIdentityCard} from './ProIdentityCard';
 
 /** @param {{account: import('~services/generated/apiSchema').Account}} props */
 export const OwnIdentityCard = ({account}) => {

@@ -19,7 +19,7 @@ const NotificationSwitch = ({name}) => {
   const colors = useColors();
   const account = useSelector(selectAccount);
   const [updatePreferences, update] = useUpdatePreferencesMutation();
-  // The switch moves at once, and returns to the stored value if the request fails.
+  // An optimistic update: `isOn` reverts to the stored value if the request fails.
   const isOn = update.isLoading ? update.originalArgs[name] : account[name];
 
   return (

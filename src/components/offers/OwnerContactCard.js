@@ -3,8 +3,8 @@ import {Card, Divider, FeatureRow} from '~components/common';
 import {formatPrice} from '~translations';
 import {Contact} from './Contact';
 
-/** Tells a pro or shop that its offer was chosen, and shows where to go and whom to call. */
-export const WonContactCard = ({title, target, price, currency}) => {
+/** The agreed price and the post owner's address and phone, for the hired pro or accepted shop. */
+export const OwnerContactCard = ({title, target, price, currency}) => {
   const {t} = useTranslation();
   return (
     <Card>
