@@ -10,3 +10,18 @@ export const useAppStateListener = listener => {
     return () => subscription.remove();
   }, []);
 };
+
+export const useForegroundListener = listener =>
+  useAppStateListener(isActive => {
+    if (isActive) {
+      listener();
+    }
+  });
+
+/** Also calls `listener` for the `inactive` state of iOS, such as during an incoming call. */
+export const useBackgroundListener = listener =>
+  useAppStateListener(isActive => {
+    if (!isActive) {
+      listener();
+    }
+  });

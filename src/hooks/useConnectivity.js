@@ -7,7 +7,7 @@ import {
   selectIsOnline,
   setHasNetwork,
 } from '~redux/connectivitySlice';
-import {useAppStateListener} from './useAppStateListener';
+import {useForegroundListener} from './useAppStateListener';
 
 const RETRY_INTERVAL_MS = 20_000;
 
@@ -31,5 +31,5 @@ export const useConnectivity = () => {
     return () => clearInterval(timer);
   }, [dispatch, hasNetwork, isOnline]);
 
-  useAppStateListener(isActive => isActive && dispatch(requestRefetch()));
+  useForegroundListener(() => dispatch(requestRefetch()));
 };

@@ -6,7 +6,7 @@ import {selectToken} from '~redux/sessionSlice';
 import {api} from '~services/api';
 import {revalidateContacts} from '~services/contactsApi';
 import {getEventTags} from '~services/tags';
-import {useAppStateListener} from './useAppStateListener';
+import {useForegroundListener} from './useAppStateListener';
 
 /** Keeps the socket connected while mounted, and invalidates the queries that its events affect. */
 export const useLiveUpdates = () => {
@@ -39,5 +39,5 @@ export const useLiveUpdates = () => {
   }, [hasNetwork, socketClient, token]);
 
   // The system can drop a suspended app's connection without a close event.
-  useAppStateListener(isActive => isActive && socketClient.connect(token));
+  useForegroundListener(() => socketClient.connect(token));
 };

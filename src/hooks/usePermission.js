@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {usePlatform} from '~context/PlatformContext';
-import {useAppStateListener} from './useAppStateListener';
+import {useForegroundListener} from './useAppStateListener';
 
 /** @param {import('~context/platformTypes').PermissionName} name */
 export const usePermission = name => {
@@ -9,7 +9,7 @@ export const usePermission = name => {
   const [foregroundCount, setForegroundCount] = useState(0);
 
   // The user may have changed the permission in the system settings.
-  useAppStateListener(isActive => isActive && setForegroundCount(foregroundCount + 1));
+  useForegroundListener(() => setForegroundCount(foregroundCount + 1));
 
   useEffect(() => {
     permissions.getStatus(name).then(status => setIsDenied(status === 'denied'));

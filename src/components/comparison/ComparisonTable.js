@@ -9,7 +9,15 @@ import {findBestOfferIds} from './ranking';
 import {useTableMetrics} from './useTableMetrics';
 
 /**
- * @typedef {{id: string, providerId: string, name: string | null, price: number, currency: string}} Offer
+ * @typedef {object} Offer The result of `convertQuoteToOffer` or `convertReplyToOffer`.
+ * @property {string} id
+ * @property {string} providerId The id of the pro or the shop.
+ * @property {string | null} name Null for a deleted account.
+ * @property {number} price
+ * @property {string} currency
+ * @property {string} terms
+ * @property {string | null} note
+ * @property {boolean} [isVerified]
  *
  * @typedef {object} ComparisonRow
  * @property {string} label

@@ -7,6 +7,8 @@ import {ProviderHeading} from './ProviderHeading';
 /**
  * Sheet content that confirms a hire or an acceptance. `unavailableCode` is the error code that the
  * server would return, if the cached data already shows that `offer` is unavailable.
+ *
+ * @param {{offer: import('./ComparisonTable').Offer}} props
  */
 export const OfferConfirmation = ({offer, texts, unavailableCode, onConfirm, onClose}) => {
   const {t} = useTranslation();

@@ -4,7 +4,11 @@ import {Avatar, Column, Icon, Row, Text, UserText} from '~components/common';
 import {sizes} from '~theme';
 import {formatName} from '~translations';
 
-/** The pro or shop that sent `offer`, with `offer.terms` in one line. */
+/**
+ * The pro or shop that sent `offer`, with `offer.terms` in one line.
+ *
+ * @param {{offer: import('./ComparisonTable').Offer}} props
+ */
 export const ProviderHeading = ({offer, trailing}) => {
   const {t} = useTranslation();
 

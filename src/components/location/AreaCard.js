@@ -3,7 +3,13 @@ import {Card, Column, IconLabel, Text} from '~components/common';
 import {formatDistance, isolateLeftToRight, isolateText, joinFacts} from '~translations';
 import {AreaMap} from './MapCanvas';
 
-/** The approximate location of a job or material request, as pros and shops see it. */
+/** @import {FeedJob, InboxRequest} from '~services/generated/apiSchema' */
+
+/**
+ * The approximate location of a job or material request, as pros and shops see it.
+ *
+ * @param {{post: FeedJob | InboxRequest}} props
+ */
 export const AreaCard = ({post, privacyMessage}) => {
   const {t} = useTranslation();
   const {approxLat, approxLng, district, distanceKm} = post;

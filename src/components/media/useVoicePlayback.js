@@ -3,7 +3,7 @@ import {useEffect, useId, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {usePlatform} from '~context/PlatformContext';
-import {useAppStateListener} from '~hooks/useAppStateListener';
+import {useBackgroundListener} from '~hooks/useAppStateListener';
 import {useMediaSource} from '~hooks/useMediaSource';
 import {selectIsActivePlayer, startPlayback, stopPlayback} from '~redux/mediaSlice';
 import {showToast} from '~redux/toastSlice';
@@ -33,7 +33,7 @@ export const useVoicePlayback = voice => {
   }, [dispatch, isActive, isScreenFocused]);
 
   // The native player pauses when the app leaves the foreground.
-  useAppStateListener(isAppActive => !isAppActive && setIsPaused(true));
+  useBackgroundListener(() => setIsPaused(true));
 
   const togglePlayback = () => {
     setIsPaused(isPlaying);

@@ -4,7 +4,7 @@ import {Keyboard} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {MAX_VOICE_DURATION_SECONDS} from '~config/limits';
 import {usePlatform} from '~context/PlatformContext';
-import {useAppStateListener} from '~hooks/useAppStateListener';
+import {useBackgroundListener} from '~hooks/useAppStateListener';
 import {useAsyncAction} from '~hooks/useAsyncAction';
 import {usePermission} from '~hooks/usePermission';
 import {flushDrafts} from '~redux/draftsSlice';
@@ -65,8 +65,7 @@ export const useVoiceRecording = onRecorded => {
   };
   const stopFromEffect = useEffectEvent(stopRecording);
 
-  // An incoming call also takes the app out of the foreground.
-  useAppStateListener(isActive => !isActive && stopRecording());
+  useBackgroundListener(stopRecording);
 
   const hasReachedLimit = progress.elapsedSeconds >= MAX_VOICE_DURATION_SECONDS;
   useEffect(() => {

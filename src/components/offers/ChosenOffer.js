@@ -3,7 +3,11 @@ import {PriceBreakdown, ProviderHeading} from '~components/comparison';
 import {PostNote} from '~components/posts';
 import {Contact} from './Contact';
 
-/** The hired pro or accepted shop. The contact loads without waiting for `offer`. */
+/**
+ * The hired pro or accepted shop. The contact loads without waiting for `offer`.
+ *
+ * @param {{offer?: import('~components/comparison/ComparisonTable').Offer}} props
+ */
 export const ChosenOffer = ({offer, target, price, currency, texts, onOpenProvider}) => {
   const isProviderDeleted = offer?.name === null;
   const canOpenProvider = Boolean(onOpenProvider) && !isProviderDeleted;

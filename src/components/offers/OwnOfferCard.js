@@ -11,7 +11,13 @@ import {
 import {formatPrice, formatRelativeTime, isolateText, joinFacts} from '~translations';
 import {Contact} from './Contact';
 
-/** A quote or reply in its sender's list. `contactTarget` adds the address and phone. */
+/** @import {QuoteWithJob, ReplyWithRequest} from '~services/generated/apiSchema' */
+
+/**
+ * A quote or reply in its sender's list. `contactTarget` adds the address and phone.
+ *
+ * @param {{offer: QuoteWithJob | ReplyWithRequest}} props
+ */
 export const OwnOfferCard = ({
   offer,
   icon,

@@ -15,7 +15,13 @@ import {PostNote} from '~components/posts';
 import {showToast} from '~redux/toastSlice';
 import {formatPrice} from '~translations';
 
-/** A pro's quote or a shop's reply on the post's screen, with the action to withdraw it. */
+/** @import {QuoteDetails, ReplyDetails} from '~services/generated/apiSchema' */
+
+/**
+ * A pro's quote or a shop's reply on the post's screen, with the action to withdraw it.
+ *
+ * @param {{offer: QuoteDetails | ReplyDetails}} props
+ */
 export const OwnOfferSection = ({offer, price, status, terms, texts, onWithdraw}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();

@@ -22,9 +22,13 @@ import {
   joinFacts,
 } from '~translations';
 
+/** @import {FeedJob, InboxRequest} from '~services/generated/apiSchema' */
+
 /**
  * A job in a pro's feed or a request in a shop's inbox. `term` is the budget or the needed-by
  * date, as `{label, value}`. `sentLabel` replaces the offer button once the user has an offer.
+ *
+ * @param {{post: FeedJob | InboxRequest}} props
  */
 export const NearbyPostCard = ({
   post,

@@ -11,6 +11,8 @@ import {
 } from '~components/common';
 import {formatPrice, formatRelativeTime, formatTimeLeft, joinFacts} from '~translations';
 
+/** @import {OwnerJob, OwnerRequest} from '~services/generated/apiSchema' */
+
 const PriceSummary = ({post, agreedPrice}) => {
   const {t} = useTranslation();
   const isOpen = post.status === 'open';
@@ -35,7 +37,11 @@ const PriceSummary = ({post, agreedPrice}) => {
   );
 };
 
-/** A job or material request in its owner's list. */
+/**
+ * A job or material request in its owner's list.
+ *
+ * @param {{post: OwnerJob | OwnerRequest}} props
+ */
 export const OwnPostCard = ({
   post,
   icon,

@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Column, Icon, Row, Text, UserText} from '~components/common';
 
+/** @import {OwnerJob, OwnerRequest} from '~services/generated/apiSchema' */
+
 const AddressLine = ({icon, label, text}) => (
   <Row accessible gap="md">
     <Icon name={icon} color="textSecondary" />
@@ -13,7 +15,11 @@ const AddressLine = ({icon, label, text}) => (
   </Row>
 );
 
-/** The owner's view of a post's public district and private address. */
+/**
+ * The owner's view of a post's public district and private address.
+ *
+ * @param {{post: OwnerJob | OwnerRequest}} props
+ */
 export const PostAddress = ({post}) => {
   const {t} = useTranslation();
   return (

@@ -9,6 +9,7 @@ import {QuoteFields} from './components/QuoteFields';
 import {buildQuoteBody, getQuoteValues} from './quoteForm';
 import {formatJobClosure} from './quoteFormat';
 
+/** @param {{job: import('~services/generated/apiSchema').FeedJob}} props */
 const QuoteForm = ({job}) => {
   const {t} = useTranslation();
   const [sendQuote] = useSendQuoteMutation();

@@ -11,6 +11,7 @@ import {useSendReplyMutation} from '~services/repliesApi';
 import {DeliveryTimeField} from './components/DeliveryTimeField';
 import {buildReplyBody, getReplyValues} from './replyForm';
 
+/** @param {{request: import('~services/generated/apiSchema').InboxRequest}} props */
 const ReplyForm = ({request}) => {
   const {t} = useTranslation();
   const [sendReply] = useSendReplyMutation();

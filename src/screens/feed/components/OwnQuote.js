@@ -5,6 +5,7 @@ import {selectToday} from '~redux/marketSlice';
 import {formatQuoteTerms, getQuoteDisplayStatus} from '~screens/quotes/quoteFormat';
 import {useWithdrawQuoteMutation} from '~services/quotesApi';
 
+/** @param {{job: import('~services/generated/apiSchema').FeedJob}} props */
 export const OwnQuote = ({job}) => {
   const {t} = useTranslation();
   const today = useSelector(selectToday);

@@ -51,7 +51,11 @@ const HireConfirmation = ({quote, onClose, onHired}) => {
   );
 };
 
-/** `quote` is the one that the client tapped, so an edit by the pro never changes the shown price. */
+/**
+ * `quote` is the one that the client tapped, so an edit by the pro never changes the shown price.
+ *
+ * @param {{quote: import('~services/generated/apiSchema').QuoteWithPro | null}} props
+ */
 export const HireSheet = ({quote, onClose, onHired}) => (
   <Sheet isVisible={quote !== null} onClose={onClose}>
     {quote && <HireConfirmation key={quote.id} quote={quote} onClose={onClose} onHired={onHired} />}

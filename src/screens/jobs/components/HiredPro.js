@@ -6,7 +6,13 @@ import {ChosenOffer} from '~components/offers';
 import {selectToday} from '~redux/marketSlice';
 import {convertQuoteToOffer} from '~screens/quotes/quoteFormat';
 
-/** The pro of a hired or completed job, the agreed price and the client's review. */
+/** @import {OwnerJob, QuoteWithPro} from '~services/generated/apiSchema' */
+
+/**
+ * The pro of a hired or completed job, the agreed price and the client's review.
+ *
+ * @param {{job: OwnerJob, quotes?: QuoteWithPro[]}} props
+ */
 export const HiredPro = ({job, quotes}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();

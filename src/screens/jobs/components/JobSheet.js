@@ -98,7 +98,11 @@ const SHEET_CONTENTS = {
   replaceDraft: ReplaceDraftConfirmation,
 };
 
-/** The actions on a client's job. `name` is a key of `SHEET_CONTENTS`, or null to close the sheet. */
+/**
+ * The actions on a client's job. `name` is a key of `SHEET_CONTENTS`, or null to close the sheet.
+ *
+ * @param {{job: import('~services/generated/apiSchema').OwnerJob}} props
+ */
 export const JobSheet = ({job, name, onChange}) => {
   const Content = SHEET_CONTENTS[name];
   const closeSheet = () => onChange(null);

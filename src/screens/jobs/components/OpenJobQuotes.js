@@ -3,6 +3,7 @@ import {NoCommissionBanner, SectionPlaceholder} from '~components/common';
 import {NextSteps} from '~components/posts';
 import {QuoteComparison} from './QuoteComparison';
 
+/** @param {{job: import('~services/generated/apiSchema').OwnerJob}} props */
 export const OpenJobQuotes = ({job, quoteCount, quotesQuery, onHire}) => {
   const {t} = useTranslation();
   const quotes = quotesQuery.currentData?.items;

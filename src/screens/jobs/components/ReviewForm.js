@@ -49,7 +49,11 @@ const StarsField = () => {
   );
 };
 
-/** Sheet content. Closing the sheet keeps what was entered. */
+/**
+ * Sheet content. Closing the sheet keeps what was entered.
+ *
+ * @param {{job: import('~services/generated/apiSchema').OwnerJob}} props
+ */
 export const ReviewForm = ({job, onClose}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();

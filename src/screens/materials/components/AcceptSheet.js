@@ -4,6 +4,8 @@ import {OfferConfirmation} from '~components/comparison';
 import {useAcceptReplyMutation} from '~services/requestsApi';
 import {formatName, isolateText} from '~translations';
 
+/** @import {OwnerRequest, ReplyWithShop} from '~services/generated/apiSchema' */
+
 const getUnavailableCode = (request, offer, currentReplies) => {
   if (request.status === 'accepted') {
     return 'request_already_accepted';
@@ -14,7 +16,11 @@ const getUnavailableCode = (request, offer, currentReplies) => {
   return currentReplies.some(({id}) => id === offer.id) ? null : 'reply_unavailable';
 };
 
-/** `offer` is the reply that the user tapped, so an edit by the shop never changes the shown total. */
+/**
+ * `offer` is the reply that the user tapped, so an edit by the shop never changes the shown total.
+ *
+ * @param {{request: OwnerRequest, replies?: ReplyWithShop[]}} props
+ */
 export const AcceptSheet = ({request, replies, offer, onClose}) => {
   const {t} = useTranslation();
   const [acceptReply] = useAcceptReplyMutation();

@@ -3,6 +3,7 @@ import {IconLabel, SectionPlaceholder} from '~components/common';
 import {NextSteps} from '~components/posts';
 import {ReplyComparison} from './ReplyComparison';
 
+/** @param {{request: import('~services/generated/apiSchema').OwnerRequest}} props */
 export const OpenRequestReplies = ({request, replyCount, repliesQuery, onAccept}) => {
   const {t} = useTranslation();
   const replies = repliesQuery.currentData?.items;

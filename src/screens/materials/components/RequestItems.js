@@ -6,7 +6,13 @@ import {selectToday} from '~redux/marketSlice';
 import {radii, spacing} from '~theme';
 import {formatCalendarDate, formatQuantity} from '~translations';
 
-/** The needed-by date and the item list of a request. */
+/** @import {InboxRequest, OwnerRequest} from '~services/generated/apiSchema' */
+
+/**
+ * The needed-by date and the item list of a request.
+ *
+ * @param {{request: OwnerRequest | InboxRequest}} props
+ */
 export const RequestItems = ({request}) => {
   const {t} = useTranslation();
   const styles = useStyles();

@@ -5,7 +5,11 @@ import {Confirmation, IconButton, Sheet} from '~components/common';
 import {PostOptions} from '~components/posts';
 import {useCloseRequestMutation} from '~services/requestsApi';
 
-/** The header button and sheet that edit or close a request. */
+/**
+ * The header button and sheet that edit or close a request.
+ *
+ * @param {{request: import('~services/generated/apiSchema').OwnerRequest}} props
+ */
 export const RequestMenu = ({request}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();

@@ -7,6 +7,7 @@ import {spacing} from '~theme';
 
 const COLUMN_COUNT = 3;
 
+/** @param {{photos: import('~services/generated/apiSchema').PublicWorkPhoto[]}} props */
 export const WorkGallery = ({photos}) => {
   const {t} = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);

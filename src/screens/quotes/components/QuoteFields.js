@@ -6,6 +6,7 @@ import {EarningsBanner} from '~components/offers';
 import {DAYS_RANGE} from '~config/limits';
 import {formatBudget} from '~translations';
 
+/** @param {{job: import('~services/generated/apiSchema').FeedJob}} props */
 export const QuoteFields = ({job}) => {
   const {t} = useTranslation();
   const budget = formatBudget(job);

@@ -3,6 +3,7 @@ import {OwnOfferSection} from '~components/offers';
 import {formatReplyTerms, getReplyDisplayStatus} from '~screens/materials/replyFormat';
 import {useWithdrawReplyMutation} from '~services/repliesApi';
 
+/** @param {{request: import('~services/generated/apiSchema').InboxRequest}} props */
 export const OwnReply = ({request}) => {
   const {t} = useTranslation();
   const [withdrawReply] = useWithdrawReplyMutation();
