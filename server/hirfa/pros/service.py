@@ -26,7 +26,14 @@ async def get_pro(session: AsyncSession, pro_id: UUID) -> User:
 
 
 async def add_work_photo(session: AsyncSession, body: WorkPhotoInput, *, pro_id: UUID) -> WorkPhoto:
+    """Add a photo to the gallery. A repeated `body.media_key` only updates that photo's caption."""
     await lock_user(session, pro_id)
+    existing_photo = await session.scalar(
+        select(WorkPhoto).filter_by(pro_id=pro_id, media_key=body.media_key)
+    )
+    if existing_photo is not None:
+        existing_photo.caption = body.caption or None
+        return existing_photo
     photo_count = await session.execute(select(func.count()).where(WorkPhoto.pro_id == pro_id))
     if photo_count.scalar_one() >= MAX_WORK_PHOTOS:
         raise ConflictError(

@@ -36,11 +36,20 @@ async def test_work_photos_are_listed_newest_first(api_client, factory, pro):
 async def test_thirty_first_work_photo_is_rejected(api_client, factory, pro):
     body = {"mediaKey": await factory.upload_photo(pro)}
     for _ in range(30):
-        await factory.post_resource("/me/work-photos", pro, body)
+        await factory.create_work_photo(pro)
 
     response = await api_client.post("/me/work-photos", json=body, user=pro)
 
     assert parse_error(response) == (409, "work_photo_limit_reached")
+
+
+async def test_repeated_work_photo_is_added_once(api_client, factory, pro):
+    body = {"mediaKey": await factory.upload_photo(pro)}
+    await factory.post_resource("/me/work-photos", pro, body)
+
+    await factory.post_resource("/me/work-photos", pro, body)
+
+    assert len(await list_work_photos(api_client, pro)) == 1
 
 
 async def test_deleted_work_photo_leaves_the_gallery(api_client, factory, pro):
