@@ -14,7 +14,7 @@ from hirfa.jobs.service import (
     select_jobs_for_update,
 )
 from hirfa.notifications.models import EventType
-from hirfa.notifications.service import build_job_notice, notify_users
+from hirfa.notifications.service import build_job_notice, notify_users, sync_user_devices
 from hirfa.pros.models import ProProfile
 from hirfa.quotes.models import Quote, QuoteStatus
 
@@ -40,6 +40,7 @@ async def hire_quote(
     job.hired_quote_id = quote.id
     hire_notice = build_job_notice(job, EventType.JOB_HIRED, amount=quote.price)
     await notify_users(session, [quote.pro_id], hire_notice)
+    await sync_user_devices(session, client_id, hire_notice)
     await decline_sent_quotes(session, job, EventType.QUOTE_DECLINED)
 
 
@@ -54,7 +55,9 @@ async def complete_job(session: AsyncSession, *, job_id: UUID, client_id: UUID) 
         .filter_by(user_id=quote.pro_id)
         .values(jobs_done=ProProfile.jobs_done + 1)
     )
-    await notify_users(session, [quote.pro_id], build_job_notice(job, EventType.JOB_COMPLETED))
+    notice = build_job_notice(job, EventType.JOB_COMPLETED)
+    await notify_users(session, [quote.pro_id], notice)
+    await sync_user_devices(session, client_id, notice)
 
 
 async def cancel_job(session: AsyncSession, *, job_id: UUID, client_id: UUID) -> None:
@@ -65,6 +68,7 @@ async def cancel_job(session: AsyncSession, *, job_id: UUID, client_id: UUID) ->
             f"Job {job.id} has status '{job.effective_status}', expected 'open' or 'hired'",
         )
     await cancel_locked_job(session, job, cancelled_by_id=client_id)
+    await sync_user_devices(session, client_id, build_job_notice(job, EventType.JOB_CANCELLED))
 
 
 async def cancel_locked_job(session: AsyncSession, job: Job, *, cancelled_by_id: UUID) -> None:

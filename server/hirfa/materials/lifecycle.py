@@ -13,7 +13,7 @@ from hirfa.materials.service import (
     select_requests_for_update,
 )
 from hirfa.notifications.models import EventType
-from hirfa.notifications.service import build_request_notice, notify_users
+from hirfa.notifications.service import build_request_notice, notify_users, sync_user_devices
 from hirfa.replies.models import ReplyStatus, ShopReply
 
 CLOSABLE_STATUSES = (RequestStatus.OPEN, RequestStatus.ACCEPTED)
@@ -38,6 +38,7 @@ async def accept_reply(
     request.accepted_reply_id = reply.id
     notice = build_request_notice(request, EventType.REPLY_ACCEPTED, amount=reply.total_price)
     await notify_users(session, [reply.shop_id], notice)
+    await sync_user_devices(session, requester_id, notice)
     await decline_sent_replies(session, request, EventType.REPLY_DECLINED)
 
 
@@ -50,6 +51,8 @@ async def close_request(session: AsyncSession, *, request_id: UUID, requester_id
             f"Request {request.id} has status '{status}', expected 'open' or 'accepted'",
         )
     await close_locked_request(session, request, closed_by_id=requester_id)
+    notice = build_request_notice(request, EventType.REQUEST_CLOSED)
+    await sync_user_devices(session, requester_id, notice)
 
 
 async def close_locked_request(

@@ -45,6 +45,11 @@ async def notify_users(session: AsyncSession, user_ids: Iterable[UUID], notice: 
         await publish_message(session, UserEvent(user_id=user_id, notice=notice))
 
 
+async def sync_user_devices(session: AsyncSession, user_id: UUID, notice: Notice) -> None:
+    """Send the event of a user's own action to their sockets, without storing or pushing it."""
+    await publish_message(session, UserEvent(user_id=user_id, notice=notice, has_push=False))
+
+
 async def list_notifications(
     session: AsyncSession, page_query: PageQuery, *, user_id: UUID
 ) -> Sequence[Notification]:

@@ -53,9 +53,8 @@ class SocketHub:
     async def dispatch_message(self, message: ChannelMessage) -> None:
         match message:
             case UserEvent():
-                await self.deliver_notice(
-                    message.notice, self.list_user_connections(message.user_id)
-                )
+                connections = self.list_user_connections(message.user_id)
+                await self.deliver_notice(message.notice, connections, has_push=message.has_push)
             case NewWorkEvent():
                 await self.deliver_notice(
                     message.notice, self.iterate_matching_connections(message)
@@ -64,7 +63,9 @@ class SocketHub:
                 for connection in self.list_user_connections(message.user_id):
                     await self.load_subscription(connection)
 
-    async def deliver_notice(self, notice: Notice, connections: Iterable[SocketConnection]) -> None:
+    async def deliver_notice(
+        self, notice: Notice, connections: Iterable[SocketConnection], *, has_push: bool = True
+    ) -> None:
         event = notice.model_dump(
             mode="json", by_alias=True, include=EVENT_FIELDS, exclude_none=True
         )
@@ -73,7 +74,7 @@ class SocketHub:
             if subscription is None:
                 continue
             connection.enqueue_message(event)
-            if subscription.push_token and subscription.is_push_enabled(notice.type):
+            if has_push and subscription.push_token and subscription.is_push_enabled(notice.type):
                 self.push_service.send_notice(connection, subscription.push_token, notice)
             # Send to one socket per event loop iteration. Sending to thousands in a single
             # iteration would delay every request of this process.

@@ -19,6 +19,7 @@ class UserEvent(BaseModel):
     kind: Literal["user_event"] = "user_event"
     user_id: UUID
     notice: Notice
+    has_push: bool = True
 
 
 class NewWorkEvent(BaseModel):

@@ -19,20 +19,20 @@ from tests.support.sockets import connect_socket, serve_app
 
 RECIPIENTS_BY_EVENT_TYPE = {
     "job.created": MATCHING_PROS,
-    "job.hired": {"hired_pro"},
-    "job.cancelled": {"quoting_pro"},
-    "job.completed": {"hired_pro"},
+    "job.hired": OWNER | {"hired_pro"},
+    "job.cancelled": OWNER | {"quoting_pro"},
+    "job.completed": OWNER | {"hired_pro"},
     "job.expired": OWNER,
     "quote.created": OWNER,
     "quote.withdrawn": OWNER,
     "quote.declined": {"declined_pro"},
     "review.created": {"hired_pro"},
     "request.created": SHOPS,
-    "request.closed": {"replying_shop"},
+    "request.closed": OWNER | {"replying_shop"},
     "request.expired": OWNER,
     "reply.created": OWNER,
     "reply.withdrawn": OWNER,
-    "reply.accepted": {"accepted_shop"},
+    "reply.accepted": OWNER | {"accepted_shop"},
     "reply.declined": {"declined_shop"},
 }
 # Events arrive in commit order, and only this one has neither `jobId` nor `requestId`.

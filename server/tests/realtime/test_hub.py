@@ -100,6 +100,16 @@ async def test_push_follows_the_event(api_client, factory, open_socket, client, 
     }
 
 
+async def test_own_action_sends_its_event_without_a_push(api_client, factory, open_socket, client, job):
+    socket = await open_socket(client)
+    await api_client.patch("/me", json=PUSH_PREFERENCES, user=client)
+
+    await factory.cancel_job(job)
+    await factory.create_quote(await factory.create_job(client))
+
+    assert await receive_types(socket, 2) == ["job.cancelled", "quote.created"]
+
+
 async def test_no_push_without_a_push_token(factory, open_socket, job):
     socket = await open_socket(job.owner)
 
