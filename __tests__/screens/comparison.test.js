@@ -2,6 +2,7 @@ import {screen, within} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 
 import {
+  advanceTime,
   createJob,
   createMediaKey,
   createPro,
@@ -197,5 +198,24 @@ describe('shop replies', () => {
     await emitSocketMessage({type: 'reply.withdrawn', requestId: request.id});
 
     expect(screen.getByText('This reply has changed or was withdrawn.')).toBeOnTheScreen();
+  });
+});
+
+describe('a hire sheet that has just opened', () => {
+  beforeEach(async () => {
+    const job = createJob();
+    createQuote(job);
+    await openOwnJob(job);
+    await pressButton('Hire Imran Khan');
+  });
+
+  test('is covered against the second tap of a double tap', () => {
+    expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
+  });
+
+  test('is uncovered within half a second', async () => {
+    await advanceTime(500);
+
+    expect(screen.queryByTestId('double-tap-guard')).toBeNull();
   });
 });

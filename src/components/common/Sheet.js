@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, Modal, Pressable, StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
@@ -9,6 +9,26 @@ import {ScrollBody} from './ScrollBody';
 import {Text} from './Text';
 
 const SLIDE_DISTANCE = 160;
+const DOUBLE_TAP_TIMEOUT_MS = 400;
+
+/**
+ * Covers a sheet that has just opened. The second tap of a double tap would otherwise close it, or
+ * press the confirmation button that has appeared under the finger.
+ */
+const DoubleTapGuard = () => {
+  const [isActive, setIsActive] = useState(true);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    isActive && (
+      <View collapsable={false} testID="double-tap-guard" style={StyleSheet.absoluteFill} />
+    )
+  );
+};
 
 const SheetPanel = ({children}) => {
   const styles = useStyles();
@@ -60,6 +80,7 @@ export const Sheet = ({isVisible, onClose, children}) => {
           style={StyleSheet.absoluteFill}
         />
         <SheetPanel>{contentRef.current}</SheetPanel>
+        <DoubleTapGuard />
       </KeyboardAvoidingView>
     </Modal>
   );
