@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {
   ADDRESS,
+  advanceTime,
   createClient,
   createJob,
   createPro,
@@ -188,4 +189,14 @@ describe('account deletion', () => {
     expect(getActiveLayer().getByText(/We could not reach Hirfa/)).toBeOnTheScreen();
     expect(server.database.usersByToken.has(platform.socketClient.token)).toBe(true);
   });
+});
+
+test('sign-out waits at most 5 seconds for a stalled connection', async () => {
+  await renderApp({user: createClient()});
+  server.holdResponse('POST /auth/logout');
+  await signOut();
+
+  await advanceTime(5000);
+
+  expect(getButton('Sign in with your phone')).toBeOnTheScreen();
 });

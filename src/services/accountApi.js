@@ -2,6 +2,9 @@ import {api} from './api';
 
 /** @import {CodeVerificationInput, PreferencesInput, ProfileInput} from './generated/apiSchema' */
 
+// Signing out waits for the server, and completes without it after this time.
+const LOGOUT_TIMEOUT_MS = 5000;
+
 export const accountApi = api.injectEndpoints({
   endpoints: build => ({
     requestCode: build.mutation({
@@ -11,7 +14,9 @@ export const accountApi = api.injectEndpoints({
       /** @param {CodeVerificationInput} data */
       query: data => ({method: 'post', url: '/auth/verify', data}),
     }),
-    revokeSession: build.mutation({query: () => ({method: 'post', url: '/auth/logout'})}),
+    revokeSession: build.mutation({
+      query: () => ({method: 'post', url: '/auth/logout', timeout: LOGOUT_TIMEOUT_MS}),
+    }),
     getAccount: build.query({query: () => ({url: '/me'}), providesTags: ['Account']}),
     updatePreferences: build.mutation({
       /** @param {PreferencesInput} data */
