@@ -1,11 +1,13 @@
 import {screen} from '@testing-library/react-native';
 
+import {createErrorResponse} from '../../dev/fakes/server/responses';
 import {
   createClient,
   createHiredJob,
   createJob,
   createMediaKey,
   fillField,
+  getButton,
   getField,
   getHeading,
   JOB_INPUT,
@@ -14,6 +16,7 @@ import {
   pressAndroidBack,
   pressButton,
   pressControl,
+  queryButton,
   readStorageText,
   server,
   startJobPost,
@@ -96,6 +99,18 @@ describe('Android back on the edit form', () => {
     expect(screen.getByText('Leaking sink')).toBeOnTheScreen();
     expect(server.listRequests('PUT /jobs/{id}')).toEqual([]);
   });
+});
+
+test('the cancel sheet does not offer to keep a job that is already cancelled', async () => {
+  await openOwnJob(createJob());
+  await pressButton('Job options');
+  await pressButton('Cancel job');
+  server.stubResponse('POST /jobs/{id}/cancel', createErrorResponse(409, 'job_not_open'));
+
+  await pressButton('Cancel job');
+
+  expect(queryButton('Keep it')).toBeNull();
+  expect(getButton('See the latest')).toBeOnTheScreen();
 });
 
 describe('a review', () => {

@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAsyncAction} from '~hooks/useAsyncAction';
 import {spacing} from '~theme';
@@ -16,7 +17,20 @@ export const Confirmation = ({
   onConfirm,
   onCancel,
 }) => {
+  const {t} = useTranslation();
   const {runAction, isPending, error} = useAsyncAction(onConfirm);
+
+  // The record has changed, possibly through an attempt whose response was lost, so neither choice
+  // applies any longer.
+  if (error?.status === 404 || error?.status === 409) {
+    return (
+      <>
+        <SheetTitle>{title}</SheetTitle>
+        <ErrorBanner error={error} />
+        <Button variant="primary" label={t('comparison.seeLatest')} onPress={onCancel} />
+      </>
+    );
+  }
 
   return (
     <>
