@@ -18,6 +18,7 @@ import {
   recordVoiceNote,
   renderApp,
   restartApp,
+  runAndFlush,
   server,
 } from '../support';
 
@@ -52,6 +53,37 @@ describe('a quote that could not be sent', () => {
       {price: 250, note: 'New trap included', voiceKey},
     ]);
     expect(server.listRequests('POST /media')).toHaveLength(1);
+  });
+});
+
+describe('a quote whose form was left during the upload', () => {
+  let releaseResponse;
+
+  beforeEach(async () => {
+    await openQuoteForm();
+    await fillField('Your price', '25');
+    await recordVoiceNote(20);
+    releaseResponse = server.holdResponse('POST /media');
+    await pressButton('Send AED 25');
+    await pressButton('Back');
+  });
+
+  test('reports a failure on the current screen', async () => {
+    server.failRequest('POST /jobs/{id}/quotes');
+
+    await runAndFlush(releaseResponse);
+
+    expect(screen.getByText('Sending failed')).toBeOnTheScreen();
+  });
+
+  test('keeps its voice note for a correction in the reopened form', async () => {
+    await pressButton('Send quote');
+    await runAndFlush(releaseResponse);
+    await fillField('Your price', '250');
+
+    await pressButton('Send AED 250');
+
+    expect(server.database.quotes).toMatchObject([{price: 250, voiceKey: expect.any(String)}]);
   });
 });
 
@@ -119,4 +151,30 @@ test('a reply warns of a delivery after the needed-by date', async () => {
   await pressControl('radio', '3 days');
 
   expect(screen.getByText('This is later than the customer needs it.')).toBeOnTheScreen();
+});
+
+describe('My Quotes of a pro with a declined quote', () => {
+  let pro;
+
+  beforeEach(() => {
+    pro = createPro();
+    createQuote(createJob(), pro, {status: 'declined'});
+  });
+
+  test('opens on "Declined" if it is the only quote', async () => {
+    await renderApp({user: pro});
+
+    await pressControl('tab', 'My Quotes');
+
+    expect(screen.getByRole('radio', {name: 'Declined'})).toBeChecked();
+  });
+
+  test('opens on "Sent" if another quote is waiting', async () => {
+    createQuote(createJob(), pro);
+    await renderApp({user: pro});
+
+    await pressControl('tab', 'My Quotes');
+
+    expect(screen.getByRole('radio', {name: 'Sent'})).toBeChecked();
+  });
 });

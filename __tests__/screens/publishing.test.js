@@ -18,6 +18,7 @@ import {
   openRequestForm,
   platform,
   pressButton,
+  pressControl,
   queryButton,
   readStorageText,
   restartApp,
@@ -99,11 +100,22 @@ describe('a job with two photos', () => {
     expect(platform.draftFiles.files.size).toBe(2);
   });
 
+  test('"Start over" keeps the draft until it is confirmed', async () => {
+    await pressButton('Back');
+    await startJobPost();
+
+    await pressButton('Start over');
+    await pressButton('Keep it');
+
+    expect(getField('Title')).toHaveDisplayValue('Leaking sink');
+  });
+
   test('"Start over" discards the draft and its files', async () => {
     await pressButton('Back');
     await startJobPost();
 
     await pressButton('Start over');
+    await pressButton('Delete draft');
 
     expect(getField('Title')).toHaveDisplayValue('');
     expect(readStorageText()).not.toContain('Leaking sink');
@@ -128,7 +140,27 @@ describe('after the response to a published job was lost', () => {
     await publishWithLostResponse('POST /jobs');
   });
 
+  test('the form is blank once My Jobs lists the job', async () => {
+    await pressButton('Back');
+
+    await startJobPost();
+
+    expect(getField('Title')).toHaveDisplayValue('');
+  });
+
+  test('the next job does not overwrite the listed one', async () => {
+    await pressButton('Back');
+    await startJobPost();
+    await fillJobForm();
+    await fillField('Title', 'Blocked drain');
+
+    await pressButton('Publish');
+
+    expect(server.database.jobs).toMatchObject([{title: 'Leaking sink'}, {title: 'Blocked drain'}]);
+  });
+
   test('a retry after a restart opens the same job and edits nothing', async () => {
+    server.failRequest('GET /jobs');
     await restartApp();
     await startJobPost();
 
@@ -182,6 +214,17 @@ test('a removed item stays removed in the restored draft', async () => {
 
   expect(getField('Item 1')).toHaveDisplayValue('Door frames');
   expect(screen.queryByLabelText('Item 2')).toBeNull();
+});
+
+test('"Ask shops" leaves no job draft behind', async () => {
+  await openJobForm();
+  await pressControl('radio', 'Building materials');
+  await pressButton('Ask shops');
+  await pressButton('Back');
+
+  await startJobPost();
+
+  expect(screen.queryByText('We kept your unsent draft.')).toBeNull();
 });
 
 test('Publish checks connectivity before the fields', async () => {

@@ -92,7 +92,7 @@ describe('code entry', () => {
 
     await fillField('Six-digit code', '000000');
 
-    expect(screen.getByText(/Wait 9 minutes/)).toBeOnTheScreen();
+    expect(screen.getByText(/Wait 9 minutes, then ask for a new code/)).toBeOnTheScreen();
   });
 
   test('keeps the code for "Try again" after a network error', async () => {

@@ -96,8 +96,21 @@ describe('English wording', () => {
     [formatTimeLeft, ['2027-03-11T11:00:00'], 'Last day'],
     [formatError, [{code: 'job_already_hired'}], 'This job has already been hired'],
     [formatError, [{code: 'code_of_newer_server'}], 'Something went wrong. Try again.'],
-    [formatError, [{retryAfterSeconds: 5}], 'Too many attempts. Wait 1 minute and try again.'],
-    [formatError, [{retryAfterSeconds: 3700}], 'Too many attempts. Wait 2 hours and try again.'],
+    [
+      formatError,
+      [{code: 'too_many_attempts', retryAfterSeconds: 5}],
+      'Too many attempts. Wait 1 minute, then ask for a new code.',
+    ],
+    [
+      formatError,
+      [{code: 'too_many_code_requests', retryAfterSeconds: 3700}],
+      'Too many attempts. Wait 2 hours, then ask for a new code.',
+    ],
+    [
+      formatError,
+      [{code: 'upload_limit_reached', retryAfterSeconds: 3700}],
+      'You have uploaded a lot today. Try again tomorrow.',
+    ],
   ])('%p of %j is %p', (formatValue, args, expected) => {
     expect(formatValue(...args).replaceAll('\u00A0', ' ')).toBe(expected);
   });

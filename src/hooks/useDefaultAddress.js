@@ -1,9 +1,7 @@
 import {useStore} from 'react-redux';
 import {selectAccount} from '~redux/sessionSlice';
-import {jobsApi} from '~services/jobsApi';
-import {selectCachedItems} from '~services/pagination';
-import {requestsApi} from '~services/requestsApi';
 import {getAddressValues} from '~utils/address';
+import {selectCachedOwnPosts} from './usePostQueries';
 
 /**
  * Returns a function that gives the address fields of a new post: those of the user's latest post,
@@ -14,10 +12,9 @@ export const useDefaultAddress = () => {
 
   const getDefaultAddress = () => {
     const state = store.getState();
-    const [latestPost] = [
-      ...selectCachedItems(state, jobsApi.endpoints.listJobs),
-      ...selectCachedItems(state, requestsApi.endpoints.listRequests),
-    ].sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+    const [latestPost] = selectCachedOwnPosts(state).sort(
+      (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+    );
     if (latestPost) {
       return getAddressValues(latestPost);
     }

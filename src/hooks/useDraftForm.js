@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useStore} from 'react-redux';
 import {deleteUnusedDraftFiles, removeDraft, saveDraft, selectDraft} from '~redux/draftsSlice';
@@ -14,6 +14,14 @@ export const useDraftForm = (draftKey, createDefaultValues, mode = 'onTouched') 
     selectDraft(store.getState(), draftKey),
   );
   const form = useForm({mode, defaultValues: {...defaultValues, ...restoredValues}});
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   useEffect(() => {
     const defaultJson = JSON.stringify(defaultValues);
@@ -34,7 +42,11 @@ export const useDraftForm = (draftKey, createDefaultValues, mode = 'onTouched') 
 
   const discardDraft = () => {
     store.dispatch(removeDraft(draftKey));
-    store.dispatch(deleteUnusedDraftFiles());
+    // A user who left during the submission may have reopened the form, which then uses the same
+    // files. They are deleted with the next draft, or at the next launch.
+    if (isMountedRef.current) {
+      store.dispatch(deleteUnusedDraftFiles());
+    }
   };
 
   const resetDraft = () => {

@@ -1,15 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {selectHasNetwork} from '~redux/connectivitySlice';
+import {showToast} from '~redux/toastSlice';
+import {formatError} from '~translations';
 import {AppError} from '~utils/AppError';
 import {useAsyncAction} from './useAsyncAction';
 
 /**
  * Checks connectivity, validates `form`, then awaits `submitValues(values)`. `onSuccess` receives
- * the result, unless the user has left the screen meanwhile.
+ * the result, unless the user has left the screen meanwhile. A failure is then shown in a toast.
  */
 export const useFormSubmit = (form, submitValues, onSuccess) => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const hasNetwork = useSelector(selectHasNetwork);
 
@@ -21,11 +26,26 @@ export const useFormSubmit = (form, submitValues, onSuccess) => {
     }
   };
 
+  const reportFailure = failure => {
+    // An `unauthorized` failure belongs to a session that has ended.
+    if (!navigation.isFocused() && failure.code !== 'unauthorized') {
+      const body = formatError(failure);
+      dispatch(
+        showToast({title: t('forms.sendFailed'), body, icon: 'alert-outline', tone: 'danger'}),
+      );
+    }
+  };
+
   const {runAction, isPending, error} = useAsyncAction(async () => {
     if (!hasNetwork) {
       throw new AppError('offline');
     }
-    await form.handleSubmit(handleValidValues)();
+    try {
+      await form.handleSubmit(handleValidValues)();
+    } catch (failure) {
+      reportFailure(failure);
+      throw failure;
+    }
   });
 
   const isOutdatedError = hasNetwork && error?.code === 'offline';

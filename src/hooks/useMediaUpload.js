@@ -3,7 +3,7 @@ import {usePlatform} from '~context/PlatformContext';
 import {clearUploadProgress, setUploadProgress} from '~redux/mediaSlice';
 import {useUploadMediaMutation} from '~services/mediaApi';
 import {AppError} from '~utils/AppError';
-import {listAttachments} from '~utils/attachments';
+import {getMediaKeys, listAttachments} from '~utils/attachments';
 
 const getMimeType = fileName => (fileName.endsWith('.m4a') ? 'audio/mp4' : 'image/jpeg');
 
@@ -17,11 +17,6 @@ const updateAttachments = (form, mapAttachment) => {
     form.setValue('voice', mapAttachment(voice));
   }
 };
-
-const getMediaKeys = ({photos = [], voice}) => ({
-  photoKeys: photos.map(photo => photo.mediaKey),
-  voiceKey: voice?.mediaKey ?? null,
-});
 
 /**
  * Returns `sendWithMedia(sendRequest)`, which uploads the attachments of `form` and then calls

@@ -5,6 +5,12 @@ import {jobsApi} from '~services/jobsApi';
 import {selectCachedItems} from '~services/pagination';
 import {requestsApi} from '~services/requestsApi';
 
+/** Returns the user's own jobs and material requests from the cached lists. */
+export const selectCachedOwnPosts = state => [
+  ...selectCachedItems(state, jobsApi.endpoints.listJobs),
+  ...selectCachedItems(state, requestsApi.endpoints.listRequests),
+];
+
 /**
  * Returns `[record, query]`. A list item has the shape of its detail, so the cached item is the
  * record until the detail is fetched.

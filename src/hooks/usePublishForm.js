@@ -1,11 +1,14 @@
 import {nanoid} from '@reduxjs/toolkit';
+import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useStore} from 'react-redux';
 import {showToast} from '~redux/toastSlice';
+import {getMediaKeys} from '~utils/attachments';
 import {useDefaultAddress} from './useDefaultAddress';
 import {useDraftForm} from './useDraftForm';
 import {useFormSubmit} from './useFormSubmit';
 import {useMediaUpload} from './useMediaUpload';
+import {selectCachedOwnPosts} from './usePostQueries';
 
 const hasChanges = (post, body) =>
   Object.keys(body).some(field => JSON.stringify(post[field]) !== JSON.stringify(body[field]));
@@ -25,6 +28,7 @@ export const usePublishForm = ({
 }) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
+  const store = useStore();
   const getDefaultAddress = useDefaultAddress();
   const draft = useDraftForm(draftKey, () => ({
     ...blankValues,
@@ -32,6 +36,19 @@ export const usePublishForm = ({
     idempotencyKey: nanoid(),
   }));
   const sendWithMedia = useMediaUpload(draft.form);
+
+  // A draft that is already a listed post is not restored: typing a new post over it would be saved
+  // as an edit of that post.
+  const resetPublishedDraft = useEffectEvent(() => {
+    const values = draft.form.getValues();
+    const post = selectCachedOwnPosts(store.getState()).find(
+      ({idempotencyKey}) => idempotencyKey === values.idempotencyKey,
+    );
+    if (post && !hasChanges(post, buildBody(values, getMediaKeys(values)))) {
+      draft.resetDraft();
+    }
+  });
+  useEffect(() => resetPublishedDraft(), []);
 
   const publishBody = async (body, idempotencyKey) => {
     const post = await createPost({body, idempotencyKey}).unwrap();

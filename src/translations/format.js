@@ -8,6 +8,7 @@ import {localizeNumber, localizeNumerals} from './numerals';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_ISOLATE = '\u2069';
+const SIGN_IN_LIMIT_CODES = ['too_many_attempts', 'too_many_code_requests'];
 
 const {t} = i18n;
 
@@ -136,7 +137,7 @@ export const formatName = name => name ?? t('common.deletedAccount');
 
 /** @param {{code?: string, retryAfterSeconds?: number}} error */
 export const formatError = ({code, retryAfterSeconds}) => {
-  if (retryAfterSeconds) {
+  if (retryAfterSeconds && SIGN_IN_LIMIT_CODES.includes(code)) {
     const minuteCount = Math.ceil(retryAfterSeconds / 60);
     return minuteCount < 60
       ? t('format.retryAfterMinutes', {count: minuteCount})

@@ -14,3 +14,8 @@ export const getPhotoAttachments = ({photoKeys}) => photoKeys.map(mediaKey => ({
 /** @returns {Attachment | null} */
 export const getVoiceAttachment = ({voiceKey, voiceDurationSeconds}) =>
   voiceKey ? {mediaKey: voiceKey, durationSeconds: voiceDurationSeconds} : null;
+
+export const getMediaKeys = ({photos = [], voice}) => ({
+  photoKeys: photos.map(photo => photo.mediaKey),
+  voiceKey: voice?.mediaKey ?? null,
+});

@@ -108,7 +108,7 @@ export class FakeDatabase {
 
   #getPostDefaults(lifetimeDays) {
     const expiresAt = dayjs().add(lifetimeDays, 'day').toISOString();
-    return {status: 'open', currency: this.market.currency, photoKeys: [], expiresAt};
+    return {status: 'open', currency: this.market.currency, photoKeys: [], idempotencyKey: null, expiresAt};
   }
 
   #getOfferDefaults() {

@@ -19,7 +19,7 @@ export const getDistanceKm = (post, {baseLat, baseLng}) => {
 };
 
 /** The fields of a job or material request that its owner receives. */
-export const getOwnerFields = ({idempotencyKey, ...post}) => ({
+export const getOwnerFields = post => ({
   ...post,
   ...getApproximateLocation(post),
 });

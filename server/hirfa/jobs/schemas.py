@@ -72,6 +72,7 @@ class OwnerJob(PrivateLocation, PublicJob):
     """The client's view of their own job."""
 
     client_id: UUID
+    idempotency_key: str | None
     hired_quote_id: UUID | None
     lowest_price: float | None
     hired_price: float | None

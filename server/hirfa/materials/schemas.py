@@ -48,6 +48,7 @@ class OwnerRequest(PrivateLocation, PublicRequest):
     """The requester's view of their own material request."""
 
     requester_id: UUID
+    idempotency_key: str | None
     accepted_reply_id: UUID | None
     lowest_price: float | None
     accepted_price: float | None

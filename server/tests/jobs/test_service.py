@@ -103,6 +103,14 @@ async def test_repeated_idempotency_key_returns_the_first_job(api_client, client
     assert (repeated.status_code, repeated.json()) == (200, first.json())
 
 
+async def test_own_job_list_has_the_idempotency_key(api_client, client):
+    await post_job(api_client, client, IDEMPOTENCY_HEADERS)
+
+    response = await api_client.get("/jobs", user=client)
+
+    assert response.json()["items"][0]["idempotencyKey"] == IDEMPOTENCY_HEADERS["Idempotency-Key"]
+
+
 async def test_tenth_job_can_be_retried(api_client, factory, client):
     for _ in range(9):
         await factory.create_job(client)

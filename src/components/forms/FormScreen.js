@@ -1,8 +1,6 @@
 import {FormProvider} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
-  Banner,
   Button,
   Column,
   ErrorBanner,
@@ -11,6 +9,7 @@ import {
   ScrollBody,
   Text,
 } from '~components/common';
+import {RestoredDraftBanner} from './RestoredDraftBanner';
 
 /**
  * A scrolling form with its submit button pinned below. `submission` comes from `useFormSubmit`, and
@@ -26,7 +25,6 @@ export const FormScreen = ({
   children,
   ...screenProps
 }) => {
-  const {t} = useTranslation();
   const {submitForm, isSubmitting, error} = submission;
 
   const footer = (
@@ -49,14 +47,7 @@ export const FormScreen = ({
           {/* A change made during the submission would not be sent, so the fields ignore touches.
               A collapsable view would reattach them when that style changes, which drops the focus. */}
           <Column collapsable={false} gap="md" style={isSubmitting && styles.locked}>
-            {draft?.isRestored && (
-              <Banner
-                icon="file-restore-outline"
-                message={t('forms.draftRestored')}
-                actionLabel={t('forms.startOver')}
-                onAction={draft.resetDraft}
-              />
-            )}
+            {draft && <RestoredDraftBanner draft={draft} />}
             {children}
           </Column>
         </ScrollBody>

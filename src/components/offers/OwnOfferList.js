@@ -5,6 +5,14 @@ import {useContactPrefetch} from '~hooks/useContactPrefetch';
 import {useRefetchOnFocus} from '~hooks/useRefetchOnFocus';
 import {flattenPages} from '~services/pagination';
 
+/** Without a sent offer, the list opens on the status of the latest offer that was decided. */
+const getDefaultStatus = (sentOffers, decidedOffers) => {
+  const [latestOffer] = [...decidedOffers].sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+  return sentOffers.length === 0 && latestOffer ? latestOffer.status : 'sent';
+};
+
 /**
  * A pro's quotes or a shop's replies, one status at a time. `endpoint` is an infinite query that
  * takes the status, and `chosenStatus` is the status of a chosen offer. `getOngoingTarget(offer)`
@@ -20,12 +28,23 @@ export const OwnOfferList = ({
   const {t} = useTranslation();
   const [selectedStatus, setSelectedStatus] = useState(null);
 
+  const sentQuery = endpoint.useInfiniteQuery('sent');
   const chosenQuery = endpoint.useInfiniteQuery(chosenStatus);
+  const declinedQuery = endpoint.useInfiniteQuery('declined');
+  useRefetchOnFocus(sentQuery);
   useRefetchOnFocus(chosenQuery);
-  const ongoingTargets = flattenPages(chosenQuery.data).map(getOngoingTarget).filter(Boolean);
+  useRefetchOnFocus(declinedQuery);
+
+  const chosenOffers = flattenPages(chosenQuery.data);
+  const decidedOffers = [...chosenOffers, ...flattenPages(declinedQuery.data)];
+  const ongoingTargets = chosenOffers.map(getOngoingTarget).filter(Boolean);
   useContactPrefetch(ongoingTargets, chosenQuery.fulfilledTimeStamp);
 
-  const status = selectedStatus ?? (ongoingTargets.length > 0 ? chosenStatus : 'sent');
+  const defaultStatus =
+    ongoingTargets.length > 0
+      ? chosenStatus
+      : getDefaultStatus(flattenPages(sentQuery.data), decidedOffers);
+  const status = selectedStatus ?? defaultStatus;
   const query = endpoint.useInfiniteQuery(status);
   const statusOptions = ['sent', chosenStatus, 'declined', 'withdrawn'].map(value => ({
     value,

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useWatch} from 'react-hook-form';
+import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Banner, Card, IconLabel, Section} from '~components/common';
 import {ChoiceField, NoteField, TextField, TileGridField} from '~components/forms';
@@ -12,7 +12,14 @@ import {BudgetFields} from './BudgetFields';
 const MaterialRequestBanner = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {setValue} = useFormContext();
   const trade = useWatch({name: 'trade'});
+
+  const openRequestForm = () => {
+    // This trade alone would remain as an unsent job draft.
+    setValue('trade', null);
+    navigation.replace('PostRequest');
+  };
 
   return (
     trade === 'building_materials' && (
@@ -21,7 +28,7 @@ const MaterialRequestBanner = () => {
         icon="truck-outline"
         message={t('jobForm.materialsOffer')}
         actionLabel={t('jobForm.askShops')}
-        onAction={() => navigation.replace('PostRequest')}
+        onAction={openRequestForm}
       />
     )
   );

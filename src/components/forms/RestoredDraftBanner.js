@@ -1,0 +1,46 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {Banner, Confirmation, Sheet} from '~components/common';
+
+/** Says that the form holds a restored `draft`, and offers to discard it. */
+export const RestoredDraftBanner = ({draft}) => {
+  const {t} = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const openSheet = () => {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  };
+
+  const closeSheet = () => setIsSheetOpen(false);
+
+  const resetDraft = () => {
+    closeSheet();
+    draft.resetDraft();
+  };
+
+  return (
+    <>
+      {draft.isRestored && (
+        <Banner
+          icon="file-restore-outline"
+          message={t('forms.draftRestored')}
+          actionLabel={t('forms.startOver')}
+          onAction={openSheet}
+        />
+      )}
+      <Sheet isVisible={isSheetOpen} onClose={closeSheet}>
+        <Confirmation
+          isDestructive
+          title={t('forms.deleteDraftTitle')}
+          message={t('forms.deleteDraftMessage')}
+          confirmLabel={t('forms.deleteDraft')}
+          cancelLabel={t('common.keep')}
+          onConfirm={resetDraft}
+          onCancel={closeSheet}
+        />
+      </Sheet>
+    </>
+  );
+};
