@@ -12,9 +12,11 @@ import {
   listRequestBodies,
   openQuoteForm,
   openReplyForm,
+  platform,
   pressButton,
   pressControl,
   queryButton,
+  readStorageText,
   recordVoiceNote,
   renderApp,
   restartApp,
@@ -41,6 +43,29 @@ describe('a quote that could not be sent', () => {
     expect(getField('Your price')).toHaveDisplayValue('250');
     expect(getField('Note')).toHaveDisplayValue('New trap included');
     expect(screen.getByText('0:20')).toBeOnTheScreen();
+  });
+
+  test('is deleted with its voice note once the job has closed', async () => {
+    server.database.jobs[0].status = 'cancelled';
+
+    await emitSocketMessage({type: 'ready'});
+
+    expect(readStorageText()).not.toContain('New trap included');
+    expect(platform.draftFiles.files.size).toBe(0);
+  });
+
+  test('is kept on a reconnection while the job is open', async () => {
+    await emitSocketMessage({type: 'ready'});
+
+    expect(readStorageText()).toContain('New trap included');
+  });
+
+  test('is kept while the job cannot be fetched', async () => {
+    server.failRequest('GET /feed/{jobId}');
+
+    await emitSocketMessage({type: 'ready'});
+
+    expect(readStorageText()).toContain('New trap included');
   });
 
   test('is sent on a retry without a second upload', async () => {
@@ -143,6 +168,16 @@ describe('a sent quote', () => {
     expect(screen.getByText('This job was cancelled.')).toBeOnTheScreen();
     expect(queryButton('Send AED 250')).toBeNull();
   });
+});
+
+test('an unsent reply is deleted once the request has closed', async () => {
+  await openReplyForm();
+  await fillField('Note', 'Unloading included');
+  server.database.materialRequests[0].status = 'closed';
+
+  await emitSocketMessage({type: 'ready'});
+
+  expect(readStorageText()).not.toContain('Unloading included');
 });
 
 test('a reply warns of a delivery after the needed-by date', async () => {

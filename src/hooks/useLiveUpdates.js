@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {usePlatform} from '~context/PlatformContext';
 import {requestRefetch, selectHasNetwork} from '~redux/connectivitySlice';
+import {deleteObsoleteOfferDrafts} from '~redux/offerDrafts';
 import {selectToken} from '~redux/sessionSlice';
 import {api} from '~services/api';
 import {revalidateContacts} from '~services/contactsApi';
@@ -21,6 +22,7 @@ export const useLiveUpdates = () => {
         // The server does not replay the events of a disconnected period.
         dispatch(requestRefetch());
         dispatch(revalidateContacts());
+        dispatch(deleteObsoleteOfferDrafts());
       } else if (message.type === 'unauthorized') {
         // The 401 response to this refetch ends the session.
         dispatch(api.util.invalidateTags(['Account']));

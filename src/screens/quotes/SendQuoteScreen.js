@@ -4,6 +4,7 @@ import {OfferFormScreen} from '~components/offers';
 import {useDraftForm} from '~hooks/useDraftForm';
 import {useDraftSubmit} from '~hooks/useDraftSubmit';
 import {useFeedJob} from '~hooks/usePostQueries';
+import {getQuoteDraftKey} from '~redux/offerDrafts';
 import {useSendQuoteMutation} from '~services/quotesApi';
 import {QuoteFields} from './components/QuoteFields';
 import {buildQuoteBody, getQuoteValues} from './quoteForm';
@@ -13,7 +14,11 @@ import {formatJobClosure} from './quoteFormat';
 const QuoteForm = ({job}) => {
   const {t} = useTranslation();
   const [sendQuote] = useSendQuoteMutation();
-  const draft = useDraftForm(`quote:${job.id}`, () => getQuoteValues(job.myQuote), 'onChange');
+  const draft = useDraftForm(
+    getQuoteDraftKey(job.id),
+    () => getQuoteValues(job.myQuote),
+    'onChange',
+  );
 
   const sendValues = (values, mediaKeys) =>
     sendQuote({jobId: job.id, body: buildQuoteBody(values, mediaKeys)}).unwrap();

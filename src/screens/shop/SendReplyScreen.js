@@ -5,6 +5,7 @@ import {EarningsBanner, OfferFormScreen} from '~components/offers';
 import {useDraftForm} from '~hooks/useDraftForm';
 import {useDraftSubmit} from '~hooks/useDraftSubmit';
 import {useInboxRequest} from '~hooks/usePostQueries';
+import {getReplyDraftKey} from '~redux/offerDrafts';
 import {RequestItems} from '~screens/materials/components/RequestItems';
 import {formatRequestTitle, formatRequestClosure} from '~screens/materials/requestFormat';
 import {useSendReplyMutation} from '~services/repliesApi';
@@ -16,7 +17,7 @@ const ReplyForm = ({request}) => {
   const {t} = useTranslation();
   const [sendReply] = useSendReplyMutation();
   const draft = useDraftForm(
-    `reply:${request.id}`,
+    getReplyDraftKey(request.id),
     () => getReplyValues(request.myReply),
     'onChange',
   );
