@@ -6,6 +6,9 @@ import {
   createHiredJob,
   createJob,
   createMediaKey,
+  createQuote,
+  createRequest,
+  emitSocketMessage,
   fillField,
   getButton,
   getField,
@@ -13,11 +16,14 @@ import {
   JOB_INPUT,
   listRequestBodies,
   openOwnJob,
+  openOwnRequest,
   pressAndroidBack,
   pressButton,
   pressControl,
   queryButton,
+  queryTopModal,
   readStorageText,
+  REQUEST_INPUT,
   server,
   startJobPost,
 } from '../support';
@@ -66,6 +72,28 @@ describe('Post again', () => {
 
     expect(getField('Title')).toHaveDisplayValue(expiredJob.title);
   });
+});
+
+test('Post again publishes a copy of a closed material request', async () => {
+  await openOwnRequest(createRequest(createClient(), {status: 'closed'}));
+
+  await pressButton('Post again');
+  await pressButton('Publish');
+
+  expect(listRequestBodies('POST /requests')).toMatchObject([REQUEST_INPUT]);
+});
+
+test('the hire sheet closes when an event confirms a hire whose response was lost', async () => {
+  const job = createJob();
+  createQuote(job);
+  await openOwnJob(job);
+  server.dropResponse('POST /jobs/{id}/hire');
+  await pressButton('Hire Imran Khan');
+  await pressButton('Hire and share contacts');
+
+  await emitSocketMessage({type: 'job.hired', jobId: job.id});
+
+  expect(queryTopModal()).toBeNull();
 });
 
 describe('Android back on the edit form', () => {

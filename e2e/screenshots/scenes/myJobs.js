@@ -62,9 +62,9 @@ test('cancelled and expired jobs', async ({openSeedApp}) => {
   await app.goBack();
   await app.pressText(SEED_JOBS.expired);
   await app.captureScreen('expired');
-  await app.pressButton('job.postAgain');
+  await app.pressButton('posts.postAgain');
   await app.goBack();
-  await app.pressButton('job.postAgain');
+  await app.pressButton('posts.postAgain');
   await app.captureScreen('expired-replace-draft');
 });
 

@@ -3,6 +3,7 @@ export * from './NearbyPostCard';
 export * from './NextSteps';
 export * from './OwnPostCard';
 export * from './PostAddress';
+export * from './PostAgainButton';
 export * from './PostButton';
 export * from './PostMenuButton';
 export * from './PostNote';

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 import {Banner, Button, DetailScreen, IconButton} from '~components/common';
+import {PostAgainButton} from '~components/posts';
 import {useOwnJob} from '~hooks/usePostQueries';
 import {useRefetchOnFocus} from '~hooks/useRefetchOnFocus';
-import {JOB_DRAFT_KEY, selectHasDraft} from '~redux/draftsSlice';
+import {JOB_DRAFT_KEY} from '~redux/draftsSlice';
 import {formatJobClosure} from '~screens/quotes/quoteFormat';
 import {useListJobQuotesQuery} from '~services/quotesApi';
 import {HiredPro} from './components/HiredPro';
@@ -12,15 +12,13 @@ import {HireSheet} from './components/HireSheet';
 import {JobSheet} from './components/JobSheet';
 import {JobSummary} from './components/JobSummary';
 import {OpenJobQuotes} from './components/OpenJobQuotes';
-import {usePostAgain} from './usePostAgain';
+import {getJobValues} from './jobForm';
 
 export const OwnJobScreen = ({route}) => {
   const {jobId} = route.params;
   const {t} = useTranslation();
   const [job, jobQuery] = useOwnJob(jobId);
   const quotesQuery = useListJobQuotesQuery(jobId);
-  const hasJobDraft = useSelector(state => selectHasDraft(state, JOB_DRAFT_KEY));
-  const postAgain = usePostAgain(job);
   const [sheetName, setSheetName] = useState(null);
   const [quoteToHire, setQuoteToHire] = useState(null);
   useRefetchOnFocus(quotesQuery);
@@ -42,8 +40,11 @@ export const OwnJobScreen = ({route}) => {
     if (job.status === 'completed' && !job.review) {
       return <Button label={t('review.leave')} onPress={() => setSheetName('review')} />;
     }
-    const startCopy = hasJobDraft ? () => setSheetName('replaceDraft') : postAgain;
-    return hasEnded && <Button label={t('job.postAgain')} onPress={startCopy} />;
+    return (
+      hasEnded && (
+        <PostAgainButton draftKey={JOB_DRAFT_KEY} routeName="PostJob" values={getJobValues(job)} />
+      )
+    );
   };
 
   const menuButton = (isOpen || job.status === 'hired') && (

@@ -2,9 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, DetailScreen, Divider, NoCommissionBanner} from '~components/common';
 import {ChosenOffer} from '~components/offers';
-import {CollapsiblePost, PostAddress, PostPhotos} from '~components/posts';
+import {CollapsiblePost, PostAddress, PostAgainButton, PostPhotos} from '~components/posts';
 import {useOwnRequest} from '~hooks/usePostQueries';
 import {useRefetchOnFocus} from '~hooks/useRefetchOnFocus';
+import {REQUEST_DRAFT_KEY} from '~redux/draftsSlice';
 import {useListRequestRepliesQuery} from '~services/repliesApi';
 import {joinFacts} from '~translations';
 import {AcceptSheet} from './components/AcceptSheet';
@@ -12,6 +13,7 @@ import {OpenRequestReplies} from './components/OpenRequestReplies';
 import {RequestItems} from './components/RequestItems';
 import {RequestMenu} from './components/RequestMenu';
 import {convertReplyToOffer} from './replyFormat';
+import {getRequestValues} from './requestForm';
 import {formatRequestClosure, formatRequestSize, formatRequestTitle} from './requestFormat';
 
 export const OwnRequestScreen = ({route}) => {
@@ -31,13 +33,23 @@ export const OwnRequestScreen = ({route}) => {
   const acceptedReply = replies?.find(reply => reply.id === request.acceptedReplyId);
   const isOpen = request.status === 'open';
   const isAccepted = request.status === 'accepted';
+  const hasEnded = !isOpen && !isAccepted;
+
+  const postAgainButton = hasEnded && (
+    <PostAgainButton
+      draftKey={REQUEST_DRAFT_KEY}
+      routeName="PostRequest"
+      values={getRequestValues(request)}
+    />
+  );
 
   return (
     <DetailScreen
       title={t('request.ownTitle')}
       actions={<RequestMenu request={request} />}
+      footer={postAgainButton}
       query={requestQuery}>
-      {!isOpen && !isAccepted && (
+      {hasEnded && (
         <Banner tone="accent" icon="information-outline" message={formatRequestClosure(request)} />
       )}
       <CollapsiblePost

@@ -38,6 +38,7 @@ const HireConfirmation = ({quote, onClose, onHired}) => {
     <OfferConfirmation
       offer={convertQuoteToOffer(quote, today)}
       unavailableCode={getUnavailableCode(job, quote, currentQuotes)}
+      isChosen={job.hiredQuoteId === quote.id}
       onConfirm={confirmHire}
       onClose={onClose}
       texts={{

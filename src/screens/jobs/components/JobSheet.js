@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {Confirmation, Sheet} from '~components/common';
 import {PostOptions} from '~components/posts';
 import {useCancelJobMutation, useCompleteJobMutation} from '~services/jobsApi';
-import {usePostAgain} from '../usePostAgain';
 import {ReviewForm} from './ReviewForm';
 
 const JobMenu = ({job, onOpen, onClose}) => {
@@ -68,34 +67,11 @@ const CompleteConfirmation = ({job, onOpen, onClose}) => {
   );
 };
 
-const ReplaceDraftConfirmation = ({job, onClose}) => {
-  const {t} = useTranslation();
-  const postAgain = usePostAgain(job);
-
-  const replaceDraft = () => {
-    onClose();
-    postAgain();
-  };
-
-  return (
-    <Confirmation
-      isDestructive
-      title={t('job.replaceDraftTitle')}
-      message={t('job.replaceDraftMessage')}
-      confirmLabel={t('job.replaceDraft')}
-      cancelLabel={t('common.keep')}
-      onConfirm={replaceDraft}
-      onCancel={onClose}
-    />
-  );
-};
-
 const SHEET_CONTENTS = {
   menu: JobMenu,
   cancel: CancelConfirmation,
   complete: CompleteConfirmation,
   review: ReviewForm,
-  replaceDraft: ReplaceDraftConfirmation,
 };
 
 /**

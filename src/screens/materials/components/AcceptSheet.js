@@ -37,6 +37,7 @@ export const AcceptSheet = ({request, replies, offer, onClose}) => {
           key={offer.id}
           offer={offer}
           unavailableCode={getUnavailableCode(request, offer, replies)}
+          isChosen={request.acceptedReplyId === offer.id}
           texts={{
             title: t('accept.title', {name: isolateText(formatName(offer.name))}),
             totalLabel: t('promise.youPayShop'),
