@@ -27,13 +27,21 @@ test('starts in the order of the first sort option', () => {
   expect(listPrices()).toEqual([200, 300]);
 });
 
-test('appends and counts new offers in their order of arrival', () => {
+test('appends new offers in their order of arrival', () => {
   const offers = [expensiveOffer, cheapOffer, createOffer(150)];
 
   hook.rerender(offers);
   hook.rerender([createOffer(100), ...offers]);
 
   expect(listPrices()).toEqual([200, 300, 150, 100]);
+});
+
+test('counts new offers', () => {
+  const offers = [expensiveOffer, cheapOffer, createOffer(150)];
+
+  hook.rerender(offers);
+  hook.rerender([createOffer(100), ...offers]);
+
   expect(hook.result.current.newOfferCount).toBe(2);
 });
 
@@ -49,11 +57,18 @@ test('a withdrawn offer loses its column', () => {
   expect(listPrices()).toEqual([300]);
 });
 
-test('sortColumns orders the new offers and resets their count', () => {
+test('sortColumns orders the new offers', () => {
   hook.rerender([expensiveOffer, cheapOffer, createOffer(100)]);
 
   act(() => hook.result.current.sortColumns('price'));
 
   expect(listPrices()).toEqual([100, 200, 300]);
+});
+
+test('sortColumns resets newOfferCount', () => {
+  hook.rerender([expensiveOffer, cheapOffer, createOffer(100)]);
+
+  act(() => hook.result.current.sortColumns('price'));
+
   expect(hook.result.current.newOfferCount).toBe(0);
 });

@@ -55,7 +55,7 @@ test('coarse location alone counts as granted', async () => {
   expect(await createPlatformPermissions('android').requestPermission('location')).toBe('granted');
 });
 
-test('the first refusal on Android leaves the status undetermined', async () => {
+test('the first denial on Android leaves the status undetermined', async () => {
   requestMultiple.mockResolvedValueOnce({[CAMERA]: 'denied'});
 
   const status = await createPlatformPermissions('android').requestPermission('camera');

@@ -8,7 +8,7 @@ import {jobsApi} from '~services/jobsApi';
 
 import {createFakePlatform} from '../../dev/fakes/createFakePlatform';
 import {createErrorResponse} from '../../dev/fakes/server/responses';
-import {createClient, createJob} from '../support/fixtures';
+import {createClient, createJob, createRows} from '../support/fixtures';
 import {server} from '../support/server';
 import {openStore, seedSession} from '../support/store';
 
@@ -30,7 +30,7 @@ const selectJob = job => getJob.select(job.id)(store.getState()).data;
 
 /** Creates and fetches `jobCount` jobs, one per millisecond. */
 const fetchNewJobs = async (jobCount, fields) => {
-  const jobs = Array.from({length: jobCount}, () => createJob(client, fields));
+  const jobs = createRows(jobCount, () => createJob(client, fields));
   for (const job of jobs) {
     jest.setSystemTime(Date.now() + 1);
     await fetchJob(job);
@@ -66,7 +66,7 @@ describe('the persisted cache is bounded', () => {
   });
 
   test('by the page count of a list', async () => {
-    Array.from({length: 100}, () => createJob(client));
+    createRows(100, () => createJob(client));
     for (let pageIndex = 0; pageIndex <= MAX_PERSISTED_PAGE_COUNT; pageIndex += 1) {
       await store.dispatch(listJobs.initiate(undefined, {direction: 'forward'}));
     }

@@ -51,8 +51,11 @@ describe('quotes', () => {
   });
 
   describe('the table', () => {
-    test('starts sorted by price, with the lowest labelled', () => {
+    test('starts sorted by price', () => {
       expect(listColumnNames()).toEqual(['Bilal', 'Chand', 'Amir']);
+    });
+
+    test('labels the lowest price', () => {
       expect(getColumn('Bilal').getByText('AED · Lowest')).toBeOnTheScreen();
     });
 
@@ -66,17 +69,27 @@ describe('quotes', () => {
       expect(screen.getAllByLabelText('Days · 1 day · Best')).toHaveLength(2);
     });
 
-    test('labels a pro who has no rating and no verified licence', () => {
+    test('labels a pro without a rating as new', () => {
       expect(getColumn('Bilal').getByText('New')).toBeOnTheScreen();
+    });
+
+    test('labels an unverified licence as pending', () => {
       expect(getColumn('Bilal').getByText('Licence pending')).toBeOnTheScreen();
     });
 
-    test('announces a live quote and appends it, although it is the cheapest', async () => {
+    test('appends a live quote, although it has the lowest price', async () => {
       createQuote(job, createPro({displayName: 'Dawud'}), {price: 100});
 
       await emitSocketMessage({type: 'quote.created', jobId: job.id});
 
       expect(listColumnNames()).toEqual(['Bilal', 'Chand', 'Amir', 'Dawud']);
+    });
+
+    test('announces a live quote to screen readers', async () => {
+      createQuote(job, createPro({displayName: 'Dawud'}), {price: 100});
+
+      await emitSocketMessage({type: 'quote.created', jobId: job.id});
+
       expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('1 new · Sort');
     });
 
@@ -104,7 +117,7 @@ describe('quotes', () => {
 
     beforeEach(() => pressButton('Hire Amir'));
 
-    test('turns unavailable when the pro edits the quote', async () => {
+    test('becomes unavailable when the pro edits the quote', async () => {
       editAmirQuote();
 
       await emitSocketMessage({type: 'quote.created', jobId: job.id});
@@ -113,7 +126,7 @@ describe('quotes', () => {
       expect(queryButton(CONFIRM_LABEL)).toBeNull();
     });
 
-    test('turns unavailable when the job expires', async () => {
+    test('becomes unavailable when the job expires', async () => {
       job.status = 'expired';
 
       await emitSocketMessage({type: 'job.expired', jobId: job.id});
@@ -191,7 +204,7 @@ describe('shop replies', () => {
     expect(getColumn('Cheap').getByText('Late')).toBeOnTheScreen();
   });
 
-  test('the accept sheet turns unavailable when the shop withdraws', async () => {
+  test('the accept sheet becomes unavailable when the shop withdraws', async () => {
     await pressButton('Accept Fast');
     fastReply.status = 'withdrawn';
 

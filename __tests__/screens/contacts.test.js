@@ -48,7 +48,7 @@ describe("a hired pro's copy of the contact", () => {
     expect(getButton('Call +971 50 123 4567')).toBeOnTheScreen();
   });
 
-  test('leaves the storage when the job is cancelled', async () => {
+  test('is removed from storage when the job is cancelled', async () => {
     await renderApp({user: pro});
     job.status = 'cancelled';
 
@@ -57,7 +57,7 @@ describe("a hired pro's copy of the contact", () => {
     expectNoStoredContact();
   });
 
-  test('leaves the storage when the job was cancelled while the app was closed', async () => {
+  test('is removed from storage when the job was cancelled while the app was closed', async () => {
     await renderApp({user: pro});
     job.status = 'cancelled';
 
@@ -112,7 +112,7 @@ describe("an accepted shop's copy of the contact", () => {
     expect(screen.getByText(ADDRESS.addressText)).toBeOnTheScreen();
   });
 
-  test('leaves the screen and the storage when the request is closed', async () => {
+  test('is removed from the screen and from storage when the request is closed', async () => {
     request.status = 'closed';
 
     await emitSocketMessage({type: 'request.closed', requestId: request.id});

@@ -18,7 +18,7 @@ import {
   restartApp,
 } from '../support';
 
-const launchOnPhone = (languageCodes, direction) =>
+const launchWithLocale = (languageCodes, direction) =>
   renderApp({
     locale: {getLanguageCodes: () => languageCodes},
     layoutDirection: createFakeLayoutDirection({direction}),
@@ -32,7 +32,7 @@ describe('the first launch', () => {
   ])(
     'follows a phone set to $languageCodes without a restart',
     async ({languageCodes, direction, expected}) => {
-      await launchOnPhone(languageCodes, direction);
+      await launchWithLocale(languageCodes, direction);
 
       expect(getButton(expected.welcome.signIn)).toBeOnTheScreen();
       expect(platform.restartCount).toBe(0);
@@ -41,7 +41,7 @@ describe('the first launch', () => {
 });
 
 test('a change of direction restarts once', async () => {
-  await launchOnPhone(['en'], 'ltr');
+  await launchWithLocale(['en'], 'ltr');
 
   await pressControl('radio', 'العربية');
   expect(platform.restartCount).toBe(1);
@@ -61,7 +61,7 @@ test('the language is in the storage when the restart begins', async () => {
 });
 
 test('a phone that ignores the new direction causes no restart loop', async () => {
-  await launchOnPhone(['en'], 'ltr');
+  await launchWithLocale(['en'], 'ltr');
   await pressControl('radio', 'العربية');
   platform.layoutDirection.storedDirection = 'ltr';
 
@@ -72,7 +72,7 @@ test('a phone that ignores the new direction causes no restart loop', async () =
 });
 
 test('a change from Arabic to Urdu needs no restart', async () => {
-  await launchOnPhone(['ar'], 'rtl');
+  await launchWithLocale(['ar'], 'rtl');
 
   await pressControl('radio', 'اردو');
 
@@ -81,7 +81,7 @@ test('a change from Arabic to Urdu needs no restart', async () => {
 });
 
 test('English on an Arabic phone is left-to-right', async () => {
-  await launchOnPhone(['ar'], 'rtl');
+  await launchWithLocale(['ar'], 'rtl');
 
   await pressControl('radio', 'English');
   await restartApp();

@@ -7,6 +7,7 @@ import {
   createJob,
   createPro,
   createQuote,
+  createRows,
   emitEvent,
   emitSocketMessage,
   fillField,
@@ -55,7 +56,7 @@ describe('list states', () => {
     expect(screen.getByText('Leaking sink')).toBeOnTheScreen();
   });
 
-  test('a server error is shown in words', async () => {
+  test('a server error shows its translated message', async () => {
     server.stubResponse('GET /jobs', createErrorResponse(503, 'database_unavailable'));
 
     await renderApp({user: createClient()});
@@ -81,7 +82,7 @@ describe('paging', () => {
 
   beforeEach(async () => {
     const client = createClient();
-    Array.from({length: 25}, () => createJob(client));
+    createRows(25, () => createJob(client));
     await renderApp({user: createPro()});
   });
 
@@ -216,7 +217,7 @@ describe('a cached list', () => {
     expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
   });
 
-  test('retries by itself while the server is unreachable', async () => {
+  test('retries automatically while the server is unreachable', async () => {
     const restoreFunctions = ['GET /feed', 'GET /me'].map(route => server.failRequest(route));
     await pullToRefresh();
     restoreFunctions.forEach(restoreRoute => restoreRoute());
@@ -242,7 +243,7 @@ test('an opened comparison renders after a restart, before any response', async 
   expect(getButton('Hire Imran Khan')).toBeOnTheScreen();
 });
 
-test('a job that left the feed meanwhile is shown as unavailable', async () => {
+test('a job that was cancelled after the feed loaded is shown as unavailable', async () => {
   const job = createJob();
   await renderApp({user: createPro()});
   job.status = 'cancelled';

@@ -101,7 +101,7 @@ test('a push token that could not be sent is sent when the socket connects', asy
   expect(client.pushToken).toBe(platform.pushService.token);
 });
 
-describe('the list behind the bell', () => {
+describe('the notification list', () => {
   beforeEach(async () => {
     const notification = {
       ...notice,

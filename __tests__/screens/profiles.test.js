@@ -6,6 +6,7 @@ import {
   createMediaKey,
   createPro,
   createQuote,
+  createRows,
   fillField,
   getActiveLayer,
   getHeading,
@@ -117,7 +118,7 @@ describe('My work photos', () => {
   });
 
   test('takes no more than 30', async () => {
-    Array.from({length: 30}, () => addWorkPhoto());
+    createRows(30, () => addWorkPhoto());
 
     await openWorkPhotos();
 

@@ -7,6 +7,7 @@ import {
   createJob,
   createQuote,
   createRequest,
+  createRows,
   fillField,
   fillJobForm,
   fillRequestForm,
@@ -251,7 +252,7 @@ test('a new job starts with the address of the latest one', async () => {
 describe('the limit of 10 open posts', () => {
   test('replaces the job form', async () => {
     const client = createClient();
-    Array.from({length: 10}, () => createJob(client));
+    createRows(10, () => createJob(client));
 
     await openJobForm({user: client});
 
@@ -261,7 +262,7 @@ describe('the limit of 10 open posts', () => {
 
   test('replaces the request form', async () => {
     const client = createClient();
-    Array.from({length: 10}, () => createRequest(client));
+    createRows(10, () => createRequest(client));
 
     await openRequestForm(client);
 
@@ -270,7 +271,7 @@ describe('the limit of 10 open posts', () => {
 
   test('allows the tenth job', async () => {
     const client = createClient();
-    Array.from({length: 9}, () => createJob(client));
+    createRows(9, () => createJob(client));
     await openJobForm({user: client});
     await fillJobForm();
 

@@ -5,16 +5,14 @@ import {
   createMediaKey,
   createPro,
   createQuote,
+  createRows,
   emitEvent,
   getField,
-  getHeading,
   openJobForm,
   openOwnJob,
   openQuoteForm,
   openRequestForm,
-  platform,
   pressButton,
-  renderApp,
 } from '../support';
 
 const normalizeText = getDefaultNormalizer();
@@ -64,7 +62,7 @@ describe('a keystroke', () => {
 test.each([3, 50])('playback among %i quotes renders only the player', async quoteCount => {
   const job = createJob();
   createQuote(job, createPro(), {voiceKey: createMediaKey('m4a')});
-  Array.from({length: quoteCount - 1}, () => createQuote(job));
+  createRows(quoteCount - 1, () => createQuote(job));
   await openOwnJob(job);
   await pressButton('Play voice note');
 
@@ -73,33 +71,4 @@ test.each([3, 50])('playback among %i quotes renders only the player', async quo
   );
 
   expect(texts).toEqual(['0:05']);
-});
-
-test('the native splash is hidden once the app has rendered', async () => {
-  await renderApp();
-
-  expect(platform.splash.isVisible).toBe(false);
-});
-
-describe('a render error', () => {
-  const FailingMapView = () => {
-    throw new Error('MapView failed to render');
-  };
-
-  beforeEach(async () => {
-    // React logs each error that a boundary catches.
-    const consoleSpy = jest.spyOn(console, 'error').mockImplementation();
-    await openJobForm({MapView: FailingMapView});
-    consoleSpy.mockRestore();
-  });
-
-  test('shows the error screen', () => {
-    expect(getHeading('Something went wrong')).toBeOnTheScreen();
-  });
-
-  test('offers a restart', async () => {
-    await pressButton('Restart Hirfa');
-
-    expect(platform.restartCount).toBe(1);
-  });
 });

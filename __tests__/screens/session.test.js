@@ -53,13 +53,13 @@ describe('with a cached job and a draft', () => {
   describe('sign-out', () => {
     beforeEach(() => pressButton('Back'));
 
-    test('leaves nothing of the account in the storage or the draft files', async () => {
+    test('clears the storage and the draft files', async () => {
       await signOut();
 
       expectNoStoredData(client);
     });
 
-    test('clears the phone while the server is unreachable', async () => {
+    test('clears the local data while the server is unreachable', async () => {
       await setNetworkConnected(false);
 
       await signOut();
@@ -95,13 +95,27 @@ describe('with a cached job and a draft', () => {
   });
 });
 
-test('sign-out ends the server session, the socket and the push registration', async () => {
+test('sign-out revokes the server session', async () => {
   await renderApp({user: createClient()});
 
   await signOut();
 
   expect(server.database.usersByToken.size).toBe(0);
+});
+
+test('sign-out disconnects the socket', async () => {
+  await renderApp({user: createClient()});
+
+  await signOut();
+
   expect(platform.socketClient.token).toBeNull();
+});
+
+test('sign-out unregisters the push token', async () => {
+  await renderApp({user: createClient()});
+
+  await signOut();
+
   expect(platform.pushService.isRegistered).toBe(false);
 });
 
@@ -165,7 +179,7 @@ describe('account deletion', () => {
       expect(server.listRequests('DELETE /me')).toEqual([]);
     });
 
-    test('clears the phone and returns to Welcome', async () => {
+    test('ends the session without leaving local data', async () => {
       // A copy, since the server erases the fields of its row.
       const user = {...createAccount()};
       createJob();

@@ -37,13 +37,21 @@ describe('phone entry', () => {
     expect(server.listRequests('POST /auth/request')).toEqual([]);
   });
 
-  test('offers "Try again" and stores nothing while the server is unreachable', async () => {
+  test('offers "Try again" while the server is unreachable', async () => {
     server.failRequest('POST /auth/request');
     await renderApp();
 
     await requestCode(PHONE);
 
     expect(getButton('Try again')).toBeEnabled();
+  });
+
+  test('does not store the number while the server is unreachable', async () => {
+    server.failRequest('POST /auth/request');
+    await renderApp();
+
+    await requestCode(PHONE);
+
     expect(readStorageText()).not.toContain(PHONE);
   });
 
@@ -112,12 +120,19 @@ describe('code entry', () => {
     expect(queryButton('Send a new code')).toBeNull();
   });
 
-  test('sends a new code and restarts the countdown', async () => {
+  test('requests a new code after the countdown', async () => {
     await advanceTime(30_000);
 
     await pressButton('Send a new code');
 
     expect(server.listRequests('POST /auth/request')).toHaveLength(2);
+  });
+
+  test('restarts the countdown after a new code', async () => {
+    await advanceTime(30_000);
+
+    await pressButton('Send a new code');
+
     expect(screen.getByText('You can ask for a new code in 0:30')).toBeOnTheScreen();
   });
 });

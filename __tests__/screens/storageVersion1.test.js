@@ -9,7 +9,7 @@ import {
   setNetworkConnected,
   startJobPost,
 } from '../support';
-// Phones in use hold this data. When a stored shape changes, add a migration and keep this file.
+// Installed apps store this data. When a stored shape changes, add a migration and keep this file.
 import storedSlices from '../support/storageVersion1.json';
 
 const mapValues = (object, mapValue) =>

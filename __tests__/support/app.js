@@ -31,7 +31,7 @@ export const renderApp = async ({user, ...platformOverrides} = {}) => {
   await flushUpdates();
 };
 
-/** Ends the app as the system kills it, and launches it with what the phone keeps. */
+/** Simulates a process kill, then renders the app again with the persistent fakes. */
 export const restartApp = async () => {
   const {storage, draftFiles, connectivity, permissions, locale, layoutDirection} = platform;
   screen.unmount();

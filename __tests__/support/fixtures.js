@@ -82,3 +82,6 @@ export const createMediaKey = extension => {
   server.database.mediaKeys.add(mediaKey);
   return mediaKey;
 };
+
+export const createRows = (rowCount, createRow) =>
+  Array.from({length: rowCount}, () => createRow());

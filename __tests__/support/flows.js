@@ -1,4 +1,4 @@
-/** Steps that many tests take on the way to their subject. An `open` function renders the app. */
+/** Setup steps that screen tests share. An `open` function renders the app. */
 import {SIGN_IN_CODE} from '../../dev/fakes/server/accountRoutes';
 import {renderApp} from './app';
 import {emitRecordingProgress} from './deviceEvents';

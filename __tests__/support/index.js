@@ -1,4 +1,4 @@
-/** What screen tests use. Importing it gives each test a new server and a fake clock. */
+/** The helpers of screen tests. Importing them gives each test a new server and a fake clock. */
 export * from './app';
 export * from './clock';
 export * from './deviceEvents';

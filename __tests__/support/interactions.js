@@ -5,7 +5,7 @@ import {runAndFlush} from './clock';
 
 export const queryTopModal = () => screen.UNSAFE_queryAllByType('Modal').at(-1) ?? null;
 
-/** Returns the queries of what the user can touch: the open sheet or modal, else the screen. */
+/** Returns queries scoped to the topmost open modal, or to the screen if there is none. */
 export const getActiveLayer = () => {
   const modal = queryTopModal();
   return modal ? within(modal) : screen;
@@ -28,7 +28,7 @@ export const pressControl = (role, name) => pressElement(getActiveLayer().getByR
 
 export const pressButton = name => pressControl('button', name);
 
-/** Replaces the text of the field with `label`, then leaves the field. */
+/** Replaces the text of the field with `label`, then blurs the field. */
 export const fillField = async (label, text) => {
   const field = getField(label);
   await emitEvent(field, 'changeText', text);

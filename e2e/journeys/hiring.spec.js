@@ -50,7 +50,7 @@ test('check 6: only the hired one of three pros gets the phone and address', asy
   }
 });
 
-test('check 7: a hire from a stale second device is refused', async ({factory, openDevice}) => {
+test('check 7: a hire from a stale second device is rejected', async ({factory, openDevice}) => {
   const {client, pro, job} = await factory.createQuotedJob();
   const otherPro = await factory.createPro({displayName: 'Yusuf Ali'});
   await factory.createQuote(otherPro, job, {price: 300});
@@ -70,7 +70,7 @@ test('check 7: a hire from a stale second device is refused', async ({factory, o
   await expect(getCallButton(pageB, pro)).toBeVisible();
 });
 
-test('check 8: a 4-star review raises the rating count, and a second one is refused', async ({
+test('check 8: a 4-star review raises the rating count, and a second one is rejected', async ({
   factory,
   openDevice,
 }) => {

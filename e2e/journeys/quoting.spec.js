@@ -65,7 +65,7 @@ test('an edited quote replaces the price in the comparison', async ({factory, op
   await expect(getOfferColumn(clientPage, pro.displayName)).toContainText('220');
 });
 
-test('a withdrawn quote leaves the open comparison', async ({factory, openDevice}) => {
+test('a withdrawn quote is removed from the open comparison', async ({factory, openDevice}) => {
   const {client, pro, job} = await factory.createQuotedJob();
   const clientPage = await openDevice(client);
   await openPost(clientPage, job.title);

@@ -1,5 +1,9 @@
 import {test} from '@playwright/test';
 
+// These keep the latitude and the longitude of `createUniquePosition` in range.
+const GRID_ROW_COUNT = 35;
+const GRID_COLUMN_COUNT = 115;
+
 // The counters belong to one worker process; `workerIndex` is unique within a test run.
 let phoneCount = 0;
 let positionCount = 0;
@@ -14,7 +18,7 @@ export const createUniquePhone = () => {
 export const createUniquePosition = () => {
   positionCount += 1;
   return {
-    lat: 25 - 2 * (test.info().workerIndex % 35),
-    lng: 170 - 3 * (positionCount % 115),
+    lat: 25 - 2 * (test.info().workerIndex % GRID_ROW_COUNT),
+    lng: 170 - 3 * (positionCount % GRID_COLUMN_COUNT),
   };
 };

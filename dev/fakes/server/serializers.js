@@ -25,7 +25,7 @@ export const serializeOwnJob = (database, job) => {
 };
 
 export const serializeFeedJob = (database, job, user) => {
-  const quote = database.quotes.find(row => row.jobId === job.id && row.proId === user.id);
+  const quote = database.listQuotes(job).find(row => row.proId === user.id);
   return {
     ...getPublicFields(job, user),
     trade: job.trade,
@@ -52,7 +52,7 @@ export const serializeOwnRequest = (database, request) => {
 };
 
 export const serializeInboxRequest = (database, request, user) => {
-  const reply = database.replies.find(row => row.requestId === request.id && row.shopId === user.id);
+  const reply = database.listReplies(request).find(row => row.shopId === user.id);
   return {
     ...getPublicFields(request, user),
     items: request.items,
