@@ -1,4 +1,4 @@
-"""Periodic expiry and clean-up. Every process runs it; an advisory lock lets one work at a time."""
+"""Periodic expiry and clean-up. Every process runs it, under an exclusive advisory lock."""
 
 import asyncio
 from collections.abc import Awaitable, Callable

@@ -125,12 +125,12 @@ async def build_app(settings, otp_sender, empty_database):
     """Return a function that builds another application on the same database."""
     async with AsyncExitStack() as exit_stack:
 
-        def build(*, otp_sender=otp_sender, **overrides):
+        def build_configured_app(*, otp_sender=otp_sender, **overrides):
             app = create_app(settings.model_copy(update=overrides), otp_sender, SocketPushService())
             exit_stack.push_async_callback(app.state.engine.dispose)
             return app
 
-        yield build
+        yield build_configured_app
 
 
 @pytest.fixture

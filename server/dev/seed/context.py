@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Session
 
 from dev.seed.records import SAMPLE_MEDIA_DIRECTORY, Record
-from hirfa.clock import get_current_time
+from hirfa.clock import get_current_date, get_current_time
 from hirfa.config import Settings
 from hirfa.database import Entity
 from hirfa.location import LocationInput
@@ -52,8 +52,7 @@ class SeedContext:
             row.created_at = self.simulated_time
 
     def get_future_date(self, day_count: int) -> date:
-        today = get_current_time().astimezone(self.settings.time_zone).date()
-        return today + timedelta(days=day_count)
+        return get_current_date(self.settings.time_zone) + timedelta(days=day_count)
 
     async def upload_file(self, file_name: str, owner: User) -> str:
         """Store a file of dev/media as an upload of `owner`, and return its media key."""

@@ -24,7 +24,7 @@ FAILED_SIGN_IN_LIMIT = RateLimit(20, timedelta(days=1), ErrorCode.TOO_MANY_ATTEM
 async def send_code(
     session: AsyncSession, *, phone: str, ip_address: str, otp_sender: OtpSender, settings: Settings
 ) -> None:
-    """Send a new code, which voids the previous one. A failed delivery changes nothing."""
+    """Send a new code, which invalidates the previous one. A failed delivery changes nothing."""
     code = f"{secrets.randbelow(1_000_000):06d}"
     sign_in_code = SignInCode(
         phone_hash=hash_value(phone, settings),

@@ -72,7 +72,7 @@ class RoleChecker:
 
 
 class ProviderChecker:
-    """`RoleChecker` for the feed and the inbox, the busiest routes: it loads no ORM entity."""
+    """`RoleChecker` without ORM entities, for the most requested routes: the feed and inbox."""
 
     def __init__(self, role: Role) -> None:
         self.role = role

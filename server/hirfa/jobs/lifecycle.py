@@ -82,7 +82,7 @@ async def cancel_locked_job(session: AsyncSession, job: Job, *, cancelled_by_id:
 
 
 async def expire_jobs(session: AsyncSession) -> None:
-    """Expire one batch of overdue jobs. A job that a request has locked waits for the next run."""
+    """Expire one batch of overdue jobs. A locked row is skipped until the next run."""
     jobs = await session.scalars(
         select_jobs_for_update(HAS_OPEN_STATUS, Job.expires_at <= func.now())
         .with_for_update(key_share=True, skip_locked=True)

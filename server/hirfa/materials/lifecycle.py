@@ -69,7 +69,7 @@ async def close_locked_request(
 
 
 async def expire_requests(session: AsyncSession) -> None:
-    """Expire one batch of overdue requests. A locked row waits for the next run."""
+    """Expire one batch of overdue requests. A locked row is skipped until the next run."""
     requests = await session.scalars(
         select_requests_for_update(HAS_OPEN_STATUS, MaterialRequest.expires_at <= func.now())
         .with_for_update(key_share=True, skip_locked=True)

@@ -11,7 +11,7 @@ from hirfa.schemas import ResponseModel
 
 
 class Notice(ResponseModel):
-    """The facts from which the app writes a sentence. It holds no name and no contact."""
+    """The parameters of a notification's translated text. None is a name or a contact detail."""
 
     type: EventType
     job_id: UUID | None = None

@@ -50,7 +50,7 @@ class Quote(Entity):
         build_enum_type(QuoteStatus), default=QuoteStatus.SENT
     )
 
-    # `declined` once the job has expired, whether or not the scheduled task has updated `status`.
+    # `declined` from the job's `expires_at` on, even before `expire_jobs` sets `status`.
     effective_status: Mapped[QuoteStatus] = column_property(
         case(
             (status != QuoteStatus.SENT, status),

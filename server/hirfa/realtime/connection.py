@@ -27,7 +27,7 @@ class SocketConnection:
         self.close_code: asyncio.Future[CloseCode] = asyncio.get_running_loop().create_future()
 
     def enqueue_message(self, message: SocketMessage) -> None:
-        """Queue `message`, or close a socket that is too far behind; the app then refetches."""
+        """Queue `message`, or close the socket if the queue is full; the app then refetches."""
         if self.outgoing_messages.full():
             self.request_close(CloseCode.TRY_AGAIN_LATER)
         else:

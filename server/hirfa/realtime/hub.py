@@ -38,7 +38,7 @@ class SocketHub:
                 del self.connections_by_user[user_id]
 
     async def load_subscription(self, connection: SocketConnection) -> None:
-        """Read the socket's session and profile, and close the socket if the session is gone."""
+        """Read the socket's session and profile, and close the socket if the session has ended."""
         try:
             # Without the lock, an earlier read could overwrite the result of a later one.
             async with connection.subscription_lock, self.session_factory() as session:

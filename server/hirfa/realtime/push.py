@@ -10,7 +10,7 @@ class PushService(Protocol):
 
 
 class SocketPushService:
-    """Push without a vendor: the notice travels over the installation's own WebSocket."""
+    """Sends each notice over the installation's own WebSocket, with no push vendor."""
 
     def send_notice(self, connection: SocketConnection, push_token: str, notice: Notice) -> None:
         connection.enqueue_message(

@@ -50,7 +50,7 @@ class ShopReply(Entity):
         build_enum_type(ReplyStatus), default=ReplyStatus.SENT
     )
 
-    # `declined` once the request has expired, whether or not the scheduled task has run.
+    # `declined` from the request's `expires_at` on, even before `expire_requests` sets `status`.
     effective_status: Mapped[ReplyStatus] = column_property(
         case(
             (status != ReplyStatus.SENT, status),

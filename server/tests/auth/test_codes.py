@@ -73,7 +73,7 @@ async def test_code_expires_after_ten_minutes(sign_in_flow, factory):
     assert parse_error(await sign_in_flow.verify_code()) == (422, "code_expired")
 
 
-async def test_new_code_voids_the_previous_one(sign_in_flow):
+async def test_new_code_invalidates_the_previous_one(sign_in_flow):
     await sign_in_flow.request_code()
     previous_code = sign_in_flow.latest_code
 

@@ -1,10 +1,9 @@
 from unittest.mock import AsyncMock
-from uuid import uuid4
 
 import pytest
 from sqlalchemy import func, select
 
-from dev.databases import create_database, drop_database, migrate_database, replace_database_name
+from dev.databases import migrate_database
 from dev.seed.database import seed_database
 from dev.seed.records import load_accounts
 from hirfa.clock import get_current_time
@@ -23,6 +22,7 @@ from hirfa.models import (
 )
 from hirfa.quotes.models import QuoteStatus
 from hirfa.replies.models import ReplyStatus
+from tests.support.databases import create_temporary_database
 
 MAIN_CLIENT_PHONE = "+971500000001"
 MAIN_PRO_PHONE = "+971500000011"
@@ -45,15 +45,11 @@ ROW_FILTERS_BY_COUNTER = {
 @pytest.fixture(scope="module")
 async def seeded_settings(settings):
     """Settings of a separate database, which is seeded once for this module."""
-    url = replace_database_name(settings.database_url, f"hirfa_seed_test_{uuid4().hex}")
-    seeded_settings = settings.model_copy(update={"database_url": url})
-    await create_database(url)
-    try:
+    async with create_temporary_database() as url:
+        seeded_settings = settings.model_copy(update={"database_url": url})
         await migrate_database(url)
         await seed_database(seeded_settings)
         yield seeded_settings
-    finally:
-        await drop_database(url)
 
 
 @pytest.fixture

@@ -13,8 +13,20 @@ ERRORS_BY_ACTION = {
     "edit": ("job_has_quotes", *NOT_OPEN_ERRORS),
     "cancel": (None, None, "job_not_open", "job_not_open", "job_not_open"),
     "complete": ("job_not_hired", None, "job_not_hired", "job_not_hired", "job_not_hired"),
-    "withdraw": (None, *["quote_unavailable"] * 4),
-    "review": (*["job_not_completed"] * 2, None, *["job_not_completed"] * 2),
+    "withdraw": (
+        None,
+        "quote_unavailable",
+        "quote_unavailable",
+        "quote_unavailable",
+        "quote_unavailable",
+    ),
+    "review": (
+        "job_not_completed",
+        "job_not_completed",
+        None,
+        "job_not_completed",
+        "job_not_completed",
+    ),
 }
 TRANSITIONS = list_transitions(STATUSES, ERRORS_BY_ACTION)
 

@@ -19,7 +19,8 @@ def delete_unattached_media(factory, run_tasks):
 
 async def is_served(api_client, key, user):
     response = await api_client.get(f"/media/{key}", user=user)
-    return {200: True, 404: False}[response.status_code]
+    assert response.status_code in {200, 404}
+    return response.status_code == 200
 
 
 async def test_unattached_upload_is_served_to_its_owner_alone(api_client, factory, client, pro):

@@ -76,7 +76,7 @@ async def test_cancelled_hire_notifies_only_the_hired_pro(api_client, factory, j
     assert await list_event_types(api_client, declined_quote.owner) == ["quote.declined"]
 
 
-async def test_declined_pro_learns_no_price(api_client, factory, job, quote):
+async def test_declined_quote_notice_has_no_amount(api_client, factory, job, quote):
     await factory.hire_quote(job, await factory.create_quote(job, price=199))
 
     assert await api_client.get_item_values("/notifications", "amount", user=quote.owner) == [None]
@@ -102,7 +102,7 @@ async def test_request_status_notifies_the_shop(
     assert await list_event_types(api_client, reply.owner) == [expected]
 
 
-async def test_declined_shop_learns_no_price(api_client, factory, material_request, reply):
+async def test_declined_reply_notice_has_no_amount(api_client, factory, material_request, reply):
     await factory.accept_reply(material_request, await factory.create_reply(material_request))
 
     [notification] = await api_client.get_items("/notifications", user=reply.owner)

@@ -52,7 +52,7 @@ async def test_repeated_work_photo_is_added_once(api_client, factory, pro):
     assert len(await list_work_photos(api_client, pro)) == 1
 
 
-async def test_deleted_work_photo_leaves_the_gallery(api_client, factory, pro):
+async def test_deleted_work_photo_is_not_listed(api_client, factory, pro):
     photo = await factory.create_work_photo(pro)
 
     await api_client.delete(f"/me/work-photos/{photo.id}", user=pro)

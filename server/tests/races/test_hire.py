@@ -27,7 +27,9 @@ def actions(api_client, client, pro, job, quote):
     }
 
 
-async def test_two_hires_have_one_winner(api_client, factory, race_requests, client, job, quote):
+async def test_second_concurrent_hire_is_rejected(
+    api_client, factory, race_requests, client, job, quote
+):
     other_quote = await factory.create_quote(job)
 
     first, second = await race_requests(

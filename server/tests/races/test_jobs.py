@@ -31,7 +31,7 @@ async def test_quote_is_matched_against_a_concurrent_edit(api_client, race_reque
     assert quote.status_code == 404
 
 
-async def test_two_quotes_by_one_pro_leave_the_later(api_client, race_requests, job, pro):
+async def test_second_concurrent_quote_replaces_the_first(api_client, race_requests, job, pro):
     requests = [post_quote(api_client, job, pro, price=price) for price in (200, 300)]
 
     await race_requests(Job, job.id, *requests)
@@ -77,7 +77,7 @@ async def test_job_posted_during_account_deletion_is_rejected(api_client, race_r
     assert post.status_code == 401
 
 
-async def test_concurrent_reviews_leave_the_right_rating(api_client, factory, race_requests, pro):
+async def test_rating_includes_all_concurrent_reviews(api_client, factory, race_requests, pro):
     requests = []
     for stars in (5, 4, 2, 2):
         job = await factory.create_job()

@@ -7,7 +7,7 @@ def post_acceptance(api_client, request, reply):
     return api_client.post(path, json={"replyId": reply.id}, user=request.owner)
 
 
-async def test_two_acceptances_have_one_winner(
+async def test_second_concurrent_acceptance_is_rejected(
     api_client, factory, race_requests, material_request, reply
 ):
     other_reply = await factory.create_reply(material_request)

@@ -19,5 +19,5 @@ async def test_parallel_wrong_codes_get_five_attempts(sign_in_flow):
     assert await count_status_codes(sign_in_flow.verify_wrong_code, 12) == {422: 5, 429: 7}
 
 
-async def test_parallel_code_requests_obey_the_limit(sign_in_flow):
+async def test_parallel_code_requests_are_rate_limited(sign_in_flow):
     assert await count_status_codes(sign_in_flow.request_code, 12) == {202: 5, 429: 7}

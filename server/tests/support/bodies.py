@@ -3,7 +3,7 @@
 from datetime import timedelta
 from zoneinfo import ZoneInfo
 
-from hirfa.clock import get_current_time
+from hirfa.clock import get_current_date
 
 EXACT_LAT = 25.077213
 EXACT_LNG = 55.140347
@@ -21,7 +21,7 @@ LOCATION = {
 
 
 def format_market_date(*, days_from_today):
-    today = get_current_time().astimezone(ZoneInfo("Asia/Dubai")).date()
+    today = get_current_date(ZoneInfo("Asia/Dubai"))
     return (today + timedelta(days=days_from_today)).isoformat()
 
 
