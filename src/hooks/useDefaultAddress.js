@@ -1,6 +1,7 @@
 import {useStore} from 'react-redux';
 import {selectAccount} from '~redux/sessionSlice';
 import {getAddressValues} from '~utils/address';
+import {findLatestRecord} from '~utils/records';
 import {selectCachedOwnPosts} from './usePostQueries';
 
 /**
@@ -12,9 +13,7 @@ export const useDefaultAddress = () => {
 
   const getDefaultAddress = () => {
     const state = store.getState();
-    const [latestPost] = selectCachedOwnPosts(state).sort(
-      (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
-    );
+    const latestPost = findLatestRecord(selectCachedOwnPosts(state));
     if (latestPost) {
       return getAddressValues(latestPost);
     }

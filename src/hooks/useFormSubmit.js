@@ -26,10 +26,10 @@ export const useFormSubmit = (form, submitValues, onSuccess) => {
     }
   };
 
-  const reportFailure = failure => {
-    // An `unauthorized` failure belongs to a session that has ended.
-    if (!navigation.isFocused() && failure.code !== 'unauthorized') {
-      const body = formatError(failure);
+  const showErrorToastIfUnfocused = submitError => {
+    // An `unauthorized` error belongs to a session that has ended.
+    if (!navigation.isFocused() && submitError.code !== 'unauthorized') {
+      const body = formatError(submitError);
       dispatch(
         showToast({title: t('forms.sendFailed'), body, icon: 'alert-outline', tone: 'danger'}),
       );
@@ -42,9 +42,9 @@ export const useFormSubmit = (form, submitValues, onSuccess) => {
     }
     try {
       await form.handleSubmit(handleValidValues)();
-    } catch (failure) {
-      reportFailure(failure);
-      throw failure;
+    } catch (submitError) {
+      showErrorToastIfUnfocused(submitError);
+      throw submitError;
     }
   });
 

@@ -22,7 +22,7 @@ const parseRequest = (config, routes) => {
     query: config.params ?? {},
     body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     token: config.headers.get('Authorization')?.replace('Bearer ', ''),
-    idempotencyKey: config.headers.get('Idempotency-Key'),
+    idempotencyKey: config.headers.get('Idempotency-Key') ?? null,
   };
 };
 

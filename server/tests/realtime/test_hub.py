@@ -100,7 +100,9 @@ async def test_push_follows_the_event(api_client, factory, open_socket, client, 
     }
 
 
-async def test_own_action_sends_its_event_without_a_push(api_client, factory, open_socket, client, job):
+async def test_own_action_sends_its_event_without_a_push(
+    api_client, factory, open_socket, client, job
+):
     socket = await open_socket(client)
     await api_client.patch("/me", json=PUSH_PREFERENCES, user=client)
 

@@ -13,7 +13,7 @@ const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 /**
  * Covers a sheet that has just opened. The second tap of a double tap would otherwise close it, or
- * press the confirmation button that has appeared under the finger.
+ * press a button that is now rendered at the tap's coordinates.
  */
 const DoubleTapGuard = () => {
   const [isActive, setIsActive] = useState(true);

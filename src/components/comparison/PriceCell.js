@@ -4,6 +4,7 @@ import {Text} from '~components/common';
 import {spacing} from '~theme';
 import {formatAmount, formatCurrency, formatPrice, joinFacts} from '~translations';
 
+/** Returns a smaller text variant for a longer `amountText`, so that it fits its column. */
 const getAmountVariant = amountText => {
   if (amountText.length <= 6) {
     return 'title';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {Banner, Confirmation, Sheet} from '~components/common';
 
-/** Says that the form holds a restored `draft`, and offers to discard it. */
+/** Shown while `draft.isRestored` is true. Its action resets `draft` after a confirmation. */
 export const RestoredDraftBanner = ({draft}) => {
   const {t} = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -4,12 +4,11 @@ import {ChipGroup, PaginatedList} from '~components/common';
 import {useContactPrefetch} from '~hooks/useContactPrefetch';
 import {useRefetchOnFocus} from '~hooks/useRefetchOnFocus';
 import {flattenPages} from '~services/pagination';
+import {findLatestRecord} from '~utils/records';
 
 /** Without a sent offer, the list opens on the status of the latest offer that was decided. */
 const getDefaultStatus = (sentOffers, decidedOffers) => {
-  const [latestOffer] = [...decidedOffers].sort(
-    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
-  );
+  const latestOffer = findLatestRecord(decidedOffers);
   return sentOffers.length === 0 && latestOffer ? latestOffer.status : 'sent';
 };
 

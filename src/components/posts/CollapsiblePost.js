@@ -17,7 +17,13 @@ import {useIsNarrowLayout} from '~hooks/useIsNarrowLayout';
 import {sizes, spacing} from '~theme';
 import {getPhotoAttachments} from '~utils/attachments';
 
-/** The owner's summary of a post. `children` are its details, folded away while `isCollapsible`. */
+/** @import {OwnerJob, OwnerRequest} from '~services/generated/apiSchema' */
+
+/**
+ * The owner's summary of a post. `children` are its details, initially hidden if `isCollapsible`.
+ *
+ * @param {{post: OwnerJob | OwnerRequest}} props
+ */
 export const CollapsiblePost = ({post, icon, title, subtitle, isCollapsible, footer, children}) => {
   const isNarrowLayout = useIsNarrowLayout();
   const [isExpanded, setIsExpanded] = useState(false);

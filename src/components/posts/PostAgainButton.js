@@ -7,8 +7,8 @@ import {Button, Confirmation, Sheet} from '~components/common';
 import {deleteUnusedDraftFiles, saveDraft, selectHasDraft} from '~redux/draftsSlice';
 
 /**
- * Stores the form `values` of an ended post under `draftKey` and opens the form `routeName`. It asks
- * before it replaces an unsent draft.
+ * Stores the form `values` of an ended post under `draftKey` and opens the form `routeName`.
+ * Overwriting an existing draft requires a confirmation.
  */
 export const PostAgainButton = ({draftKey, routeName, values}) => {
   const {t} = useTranslation();
