@@ -161,6 +161,17 @@ describe('a review', () => {
     expect(screen.getByText('Your review')).toBeOnTheScreen();
   });
 
+  test('is discarded when the job already has one', async () => {
+    job.review = {stars: 5, comment: null};
+    await pressControl('radio', '4 stars');
+    await fillField('Comment', 'Tidy work');
+
+    await pressButton('Send review');
+    await pressButton('See the latest');
+
+    expect(readStorageText()).not.toContain('Tidy work');
+  });
+
   test('needs stars', async () => {
     await pressButton('Send review');
 

@@ -67,6 +67,21 @@ export const ReviewForm = ({job, onClose}) => {
   };
   const {submitForm, isSubmitting, error} = useFormSubmit(draft.form, sendReview, onClose);
 
+  const discardReview = () => {
+    draft.discardDraft();
+    onClose();
+  };
+
+  if (error?.code === 'job_already_reviewed') {
+    return (
+      <>
+        <SheetTitle>{t('review.title')}</SheetTitle>
+        <ErrorBanner error={error} />
+        <Button variant="primary" label={t('comparison.seeLatest')} onPress={discardReview} />
+      </>
+    );
+  }
+
   return (
     <FormProvider {...draft.form}>
       <SheetTitle>{t('review.title')}</SheetTitle>
