@@ -6,11 +6,10 @@ from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
 from functools import partial
-from typing import Any
 from uuid import UUID, uuid4
 
 import asyncpg
-from sqlalchemy import DateTime, Enum, MetaData, Numeric, Result, Text, exc
+from sqlalchemy import DateTime, Enum, MetaData, Numeric, Text, exc
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -107,12 +106,6 @@ async def open_session(database_url: str) -> AsyncIterator[AsyncSession]:
             await session.commit()
     finally:
         await engine.dispose()
-
-
-def convert_to_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
-    """Pydantic validates a `dict` about three times as fast as a `Row`."""
-    column_names = list(result.keys())
-    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
 def is_connection_error(error: Exception) -> bool:

@@ -2,13 +2,26 @@
 
 import math
 from dataclasses import dataclass
+from typing import Any
 
-from sqlalchemy import ColumnElement, Double, SQLColumnExpression, and_, bindparam, func
+from sqlalchemy import (
+    ColumnElement,
+    Double,
+    FromClause,
+    Label,
+    SQLColumnExpression,
+    and_,
+    case,
+    cast,
+    func,
+)
 
 EARTH_RADIUS_KM = 6371.0088
 GEOHASH_ALPHABET = "0123456789bcdefghjkmnpqrstuvwxyz"
 GEOHASH_BITS_PER_AXIS = 15
 GEOHASH_BITS_PER_CHARACTER = 5
+
+NumberExpression = SQLColumnExpression[Any]
 
 
 @dataclass(frozen=True, slots=True)
@@ -22,27 +35,6 @@ class ServiceArea:
     def contains_point(self, lat: float, lng: float) -> bool:
         return calculate_distance_km(self.base_lat, self.base_lng, lat, lng) <= self.radius_km
 
-    def build_parameters(self) -> dict[str, object]:
-        """Return the values for `build_distance_column` and `build_area_filter`."""
-        angular_radius = self.radius_km / EARTH_RADIUS_KM
-        lat_delta = math.degrees(angular_radius)
-        min_lng, max_lng = -180.0, 180.0
-        # A circle over a pole or the antimeridian keeps the full longitude range.
-        if abs(self.base_lat) + lat_delta < 90:
-            lng_sine = math.sin(angular_radius) / math.cos(math.radians(self.base_lat))
-            lng_delta = math.degrees(math.asin(min(1.0, lng_sine)))
-            if abs(self.base_lng) + lng_delta < 180:
-                min_lng, max_lng = self.base_lng - lng_delta, self.base_lng + lng_delta
-        return {
-            "base_lat": self.base_lat,
-            "base_lng": self.base_lng,
-            "radius_km": self.radius_km,
-            "min_lat": self.base_lat - lat_delta,
-            "max_lat": self.base_lat + lat_delta,
-            "min_lng": min_lng,
-            "max_lng": max_lng,
-        }
-
 
 def calculate_distance_km(base_lat: float, base_lng: float, lat: float, lng: float) -> float:
     lat_term = math.sin(math.radians(lat - base_lat) / 2) ** 2
@@ -51,12 +43,34 @@ def calculate_distance_km(base_lat: float, base_lng: float, lat: float, lng: flo
     return 2 * EARTH_RADIUS_KM * math.asin(math.sqrt(min(1.0, haversine)))
 
 
+def build_area_columns(
+    base_lat: NumberExpression, base_lng: NumberExpression, radius_km: NumberExpression
+) -> list[Label[Any]]:
+    """Return the fields of a `ServiceArea` and its bounding box, for `build_area_filter`."""
+    angular_radius = cast(radius_km, Double) / EARTH_RADIUS_KM
+    lat_delta = func.degrees(angular_radius)
+    lng_sine = func.sin(angular_radius) / func.cos(func.radians(base_lat), type_=Double)
+    lng_delta = func.degrees(func.asin(func.least(1.0, lng_sine)))
+    # A circle over a pole or the antimeridian keeps the full longitude range.
+    has_lng_bounds = and_(lng_sine < 1, func.abs(base_lng) + lng_delta < 180)
+    return [
+        base_lat.label("base_lat"),
+        base_lng.label("base_lng"),
+        radius_km.label("radius_km"),
+        (base_lat - lat_delta).label("min_lat"),
+        (base_lat + lat_delta).label("max_lat"),
+        case((has_lng_bounds, base_lng - lng_delta), else_=-180.0).label("min_lng"),
+        case((has_lng_bounds, base_lng + lng_delta), else_=180.0).label("max_lng"),
+    ]
+
+
 def build_distance_column(
-    lat: SQLColumnExpression[float], lng: SQLColumnExpression[float]
+    base_lat: NumberExpression,
+    base_lng: NumberExpression,
+    lat: NumberExpression,
+    lng: NumberExpression,
 ) -> ColumnElement[float]:
-    """Return `calculate_distance_km` as SQL, from the base of a `ServiceArea`."""
-    base_lat = bindparam("base_lat", type_=Double)
-    base_lng = bindparam("base_lng", type_=Double)
+    """Return `calculate_distance_km` as SQL."""
     lat_term = func.power(func.sin(func.radians(lat - base_lat) * 0.5), 2)
     lng_term = func.power(func.sin(func.radians(lng - base_lng) * 0.5), 2)
     haversine = lat_term + func.cos(func.radians(base_lat)) * func.cos(func.radians(lat)) * lng_term
@@ -64,13 +78,13 @@ def build_distance_column(
 
 
 def build_area_filter(
-    lat: SQLColumnExpression[float], lng: SQLColumnExpression[float]
+    area: FromClause, lat: NumberExpression, lng: NumberExpression
 ) -> ColumnElement[bool]:
     """Return `ServiceArea.contains_point` as SQL. The index evaluates the bounding box."""
     return and_(
-        lat.between(bindparam("min_lat"), bindparam("max_lat")),
-        lng.between(bindparam("min_lng"), bindparam("max_lng")),
-        build_distance_column(lat, lng) <= bindparam("radius_km"),
+        lat.between(area.c.min_lat, area.c.max_lat),
+        lng.between(area.c.min_lng, area.c.max_lng),
+        build_distance_column(area.c.base_lat, area.c.base_lng, lat, lng) <= area.c.radius_km,
     )
 
 

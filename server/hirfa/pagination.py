@@ -53,11 +53,19 @@ class Page(ResponseModel, Generic[ItemT]):
 
     @classmethod
     def from_rows(cls, rows: Sequence[Any], page_query: PageQuery) -> Self:
-        page = cls.model_validate({"items": rows[: page_query.limit]})
-        if len(rows) > page_query.limit:
-            last_item: Any = page.items[-1]
-            page.next_cursor = encode_cursor(last_item.created_at, last_item.id)
-        return page
+        return cls.model_validate({"items": rows}).apply_limit(page_query.limit)
+
+    @classmethod
+    def from_json(cls, page_json: str, page_query: PageQuery) -> Self:
+        return cls.model_validate_json(page_json).apply_limit(page_query.limit)
+
+    def apply_limit(self, limit: int) -> Self:
+        """Replace the extra row of `PageQuery.build_parameters` with `next_cursor`."""
+        if len(self.items) > limit:
+            del self.items[limit:]
+            last_item: Any = self.items[-1]
+            self.next_cursor = encode_cursor(last_item.created_at, last_item.id)
+        return self
 
 
 def paginate_statement(statement: Select[*ColumnTs], model: type[Entity]) -> Select[*ColumnTs]:

@@ -1,7 +1,15 @@
+from dataclasses import astuple
+
 import pytest
 from sqlalchemy import literal, select
 
-from hirfa.geo import ServiceArea, build_area_filter, calculate_distance_km, encode_geohash
+from hirfa.geo import (
+    ServiceArea,
+    build_area_columns,
+    build_area_filter,
+    calculate_distance_km,
+    encode_geohash,
+)
 
 
 def test_distance_from_dubai_to_abu_dhabi():
@@ -26,7 +34,8 @@ def test_geohash_matches_the_reference_value(lat, lng, expected):
     ],
 )
 async def test_sql_and_python_agree_on_the_service_area(session, area, lat, lng, expected):
-    statement = select(build_area_filter(literal(lat), literal(lng)))
+    area_row = select(*build_area_columns(*map(literal, astuple(area)))).subquery()
+    statement = select(build_area_filter(area_row, literal(lat), literal(lng)))
 
-    assert await session.scalar(statement, area.build_parameters()) is expected
+    assert await session.scalar(statement) is expected
     assert area.contains_point(lat, lng) is expected

@@ -7,7 +7,7 @@ from hirfa.auth.dependencies import (
     CurrentAuthSession,
     CurrentClient,
     CurrentPro,
-    CurrentProProvider,
+    SignedTokenClaims,
 )
 from hirfa.contacts import ContactReveal
 from hirfa.dependencies import AppSettings, DatabaseSession, IdempotencyKey, PathId, ReadConnection
@@ -20,10 +20,9 @@ router = APIRouter(tags=["jobs"])
 
 @router.get("/feed")
 async def list_feed_jobs(
-    connection: ReadConnection, pro: CurrentProProvider, page_query: Pagination
+    claims: SignedTokenClaims, connection: ReadConnection, page_query: Pagination
 ) -> FeedJobPage:
-    rows = await feed.list_feed_jobs(connection, page_query, pro=pro)
-    return FeedJobPage.from_rows(rows, page_query)
+    return await feed.list_feed_jobs(connection, page_query, claims=claims)
 
 
 @router.get("/feed/{jobId}")

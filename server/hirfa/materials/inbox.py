@@ -3,33 +3,38 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, Select, and_, bindparam, func, or_, select
+from sqlalchemy import JSON, Select, and_, bindparam, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
-from hirfa.database import convert_to_dicts
+from hirfa.auth.sessions import TokenClaims
 from hirfa.errors import NotFoundError
 from hirfa.geo import build_area_filter, build_distance_column
 from hirfa.materials.models import HAS_OPEN_STATUS, MaterialRequest
-from hirfa.materials.schemas import InboxRequest
+from hirfa.materials.schemas import InboxRequest, InboxRequestPage
 from hirfa.pagination import PageQuery, paginate_statement
 from hirfa.replies.models import ReplyStatus, ShopReply
-from hirfa.users.models import User
-from hirfa.users.providers import Provider
+from hirfa.users.models import Role, User
+from hirfa.users.providers import PROVIDER, build_page_statement, fetch_page_json
 
-IS_IN_SERVICE_AREA = build_area_filter(MaterialRequest.approx_lat, MaterialRequest.approx_lng)
-IS_OWN_REPLY = and_(
-    ShopReply.request_id == MaterialRequest.id, ShopReply.shop_id == bindparam("shop_id")
+IS_IN_SERVICE_AREA = build_area_filter(
+    PROVIDER, MaterialRequest.approx_lat, MaterialRequest.approx_lng
 )
+IS_OWN_REPLY = and_(ShopReply.request_id == MaterialRequest.id, ShopReply.shop_id == PROVIDER.c.id)
 
 
 def select_public_columns() -> Select[*tuple[Any, ...]]:
     my_reply = (
         select(ShopReply.__table__, ShopReply.effective_status.label("effective_status"))
         .where(IS_OWN_REPLY, ShopReply.status != ReplyStatus.WITHDRAWN)
-        .correlate(MaterialRequest)
+        .correlate(MaterialRequest, PROVIDER)
         .subquery("my_reply")
     )
-    distance = build_distance_column(MaterialRequest.approx_lat, MaterialRequest.approx_lng)
+    distance = build_distance_column(
+        PROVIDER.c.base_lat,
+        PROVIDER.c.base_lng,
+        MaterialRequest.approx_lat,
+        MaterialRequest.approx_lng,
+    )
     return select(
         MaterialRequest.id,
         MaterialRequest.items,
@@ -54,7 +59,9 @@ def build_list_statement() -> Select[*tuple[Any, ...]]:
     matching_requests = select(MaterialRequest.id).where(
         HAS_OPEN_STATUS, MaterialRequest.expires_at > func.now(), IS_IN_SERVICE_AREA
     )
-    page = paginate_statement(matching_requests, MaterialRequest).subquery("page")
+    page = (
+        paginate_statement(matching_requests, MaterialRequest).correlate(PROVIDER).subquery("page")
+    )
     return (
         select_public_columns()
         .join(page, page.c.id == MaterialRequest.id)
@@ -64,29 +71,32 @@ def build_list_statement() -> Select[*tuple[Any, ...]]:
 
 def build_detail_statement() -> Select[*tuple[Any, ...]]:
     own_reply = select(ShopReply.id).where(IS_OWN_REPLY)
-    return select_public_columns().where(
-        MaterialRequest.id == bindparam("request_id"), or_(IS_IN_SERVICE_AREA, own_reply.exists())
+    return (
+        select_public_columns()
+        .join_from(MaterialRequest, PROVIDER, true())
+        .where(
+            MaterialRequest.id == bindparam("request_id"),
+            or_(IS_IN_SERVICE_AREA, own_reply.exists()),
+        )
     )
 
 
-LIST_STATEMENT = build_list_statement()
+LIST_STATEMENT = build_page_statement(build_list_statement())
 DETAIL_STATEMENT = build_detail_statement()
 
 
-def build_shop_parameters(shop: Provider) -> dict[str, object]:
-    return {"shop_id": shop.id, **shop.service_area.build_parameters()}
-
-
 async def list_inbox_requests(
-    connection: AsyncConnection, page_query: PageQuery, *, shop: Provider
-) -> list[dict[str, Any]]:
-    parameters = build_shop_parameters(shop) | page_query.build_parameters()
-    return convert_to_dicts(await connection.execute(LIST_STATEMENT, parameters))
+    connection: AsyncConnection, page_query: PageQuery, *, claims: TokenClaims
+) -> InboxRequestPage:
+    page_json = await fetch_page_json(
+        connection, LIST_STATEMENT, page_query, claims=claims, required_role=Role.SHOP
+    )
+    return InboxRequestPage.from_json(page_json, page_query)
 
 
 async def get_inbox_request(session: AsyncSession, *, request_id: UUID, shop: User) -> InboxRequest:
     """Return a request within the shop's radius, or one that the shop has replied to."""
-    parameters = build_shop_parameters(Provider.from_user(shop)) | {"request_id": request_id}
+    parameters = {"provider_id": shop.id, "request_id": request_id}
     result = await session.execute(DETAIL_STATEMENT, parameters)
     row = result.one_or_none()
     if row is None:

@@ -7,7 +7,7 @@ from hirfa.auth.dependencies import (
     CurrentAuthSession,
     CurrentRequester,
     CurrentShop,
-    CurrentShopProvider,
+    SignedTokenClaims,
 )
 from hirfa.contacts import ContactReveal
 from hirfa.dependencies import AppSettings, DatabaseSession, IdempotencyKey, PathId, ReadConnection
@@ -27,10 +27,9 @@ router = APIRouter(tags=["materials"])
 
 @router.get("/inbox")
 async def list_inbox_requests(
-    connection: ReadConnection, shop: CurrentShopProvider, page_query: Pagination
+    claims: SignedTokenClaims, connection: ReadConnection, page_query: Pagination
 ) -> InboxRequestPage:
-    rows = await inbox.list_inbox_requests(connection, page_query, shop=shop)
-    return InboxRequestPage.from_rows(rows, page_query)
+    return await inbox.list_inbox_requests(connection, page_query, claims=claims)
 
 
 @router.get("/inbox/{requestId}")
