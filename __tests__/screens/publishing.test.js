@@ -225,7 +225,7 @@ test('"Ask shops" leaves no job draft behind', async () => {
 
   await startJobPost();
 
-  expect(screen.queryByText('We kept your unsent draft.')).toBeNull();
+  expect(screen.queryByText('This is your unsent draft.')).toBeNull();
 });
 
 test('Publish checks connectivity before the fields', async () => {
