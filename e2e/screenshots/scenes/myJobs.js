@@ -69,10 +69,7 @@ test('cancelled and expired jobs', async ({openSeedApp}) => {
 });
 
 test('review, and a pro who deletes the account', async ({openApp, factory, api}) => {
-  const client = await factory.createClient();
-  const pro = await factory.createPro();
-  const job = await factory.createJob(client);
-  await factory.hireQuote(client, await factory.createQuote(pro, job));
+  const {client, pro, job} = await factory.createHiredJob();
   await api.fetchJson('POST', `/jobs/${job.id}/complete`, {user: client});
   const app = await openApp(client);
 

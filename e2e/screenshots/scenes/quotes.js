@@ -37,10 +37,10 @@ test('quotes by status', async ({openSeedApp}) => {
     await app.selectOption(`statuses.${status}`);
     await app.captureScreen(`list-${status}`);
   }
-  await app.pressText(SEED_JOBS.wonByPro);
+  await app.pressText(SEED_JOBS.withHiredQuote);
   await app.captureScreen('job-hired');
   await app.goBack();
   await app.selectOption('statuses.declined');
-  await app.pressText(SEED_JOBS.lostByPro);
+  await app.pressText(SEED_JOBS.withDeclinedQuote);
   await app.captureScreen('job-declined');
 });

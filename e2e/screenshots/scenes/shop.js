@@ -18,7 +18,7 @@ test('replies by status', async ({openSeedApp}) => {
   const titlesByStatus = {
     sent: SEED_REQUESTS.withThreeReplies,
     accepted: SEED_REQUESTS.accepted,
-    declined: SEED_REQUESTS.lostByShop,
+    declined: SEED_REQUESTS.withDeclinedReply,
   };
   await app.openTab('MyReplies');
   for (const [status, title] of Object.entries(titlesByStatus)) {

@@ -19,8 +19,8 @@ export const SEED_JOBS = {
   expired: 'Replace cracked tiles in the hallway',
   inArabic: 'مضخة الماء لا تتوقف عن العمل',
   newInFeed: 'Kitchen tap drips all night',
-  wonByPro: 'Put up two shelves in the study',
-  lostByPro: 'تنظيف خزان الماء وتغيير العوامة',
+  withHiredQuote: 'Put up two shelves in the study',
+  withDeclinedQuote: 'تنظيف خزان الماء وتغيير العوامة',
 };
 
 export const SEED_REQUESTS = {
@@ -30,5 +30,5 @@ export const SEED_REQUESTS = {
   accepted: 'Interlock pavers',
   expired: 'Beige floor tiles',
   newInInbox: 'Cement, 50 kg + Gravel',
-  lostByShop: 'Tile adhesive',
+  withDeclinedReply: 'Tile adhesive',
 };

@@ -8,7 +8,7 @@ import {PROJECT_DIRECTORY} from './paths';
 
 /**
  * Inserts the sample data and signs each test login in once, because concurrent sign-ins of one
- * phone number void each other's codes. Workers read the sessions from `SEED_SESSIONS`.
+ * phone number invalidate each other's codes. Workers read the sessions from `SEED_SESSIONS`.
  */
 export default async function seedDatabase() {
   const apiServer = baseConfig.webServer.find(server => server.name === 'api');

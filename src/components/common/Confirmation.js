@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useAsyncAction} from '~hooks/useAsyncAction';
 import {spacing} from '~theme';
 import {ErrorBanner} from './Banner';
 import {Button} from './Button';
 import {SheetTitle} from './Sheet';
+import {StaleRecordNotice} from './StaleRecordNotice';
 import {Text} from './Text';
 
 /** Sheet content that names a consequence. A rejection of `onConfirm` is shown above the buttons. */
@@ -17,19 +17,12 @@ export const Confirmation = ({
   onConfirm,
   onCancel,
 }) => {
-  const {t} = useTranslation();
   const {runAction, isPending, error} = useAsyncAction(onConfirm);
 
   // The record has changed, possibly through an attempt whose response was lost, so neither choice
   // applies any longer.
   if (error?.status === 404 || error?.status === 409) {
-    return (
-      <>
-        <SheetTitle>{title}</SheetTitle>
-        <ErrorBanner error={error} />
-        <Button variant="primary" label={t('comparison.seeLatest')} onPress={onCancel} />
-      </>
-    );
+    return <StaleRecordNotice title={title} error={error} onClose={onCancel} />;
   }
 
   return (

@@ -30,6 +30,7 @@ export * from './Section';
 export * from './SectionPlaceholder';
 export * from './Sheet';
 export * from './SplashOverlay';
+export * from './StaleRecordNotice';
 export * from './Stars';
 export * from './StatusBadge';
 export * from './TabScreen';

@@ -8,6 +8,7 @@ import {
   Icon,
   Row,
   SheetTitle,
+  StaleRecordNotice,
   STAR_VALUES,
   Text,
   Touchable,
@@ -73,13 +74,7 @@ export const ReviewForm = ({job, onClose}) => {
   };
 
   if (error?.code === 'job_already_reviewed') {
-    return (
-      <>
-        <SheetTitle>{t('review.title')}</SheetTitle>
-        <ErrorBanner error={error} />
-        <Button variant="primary" label={t('comparison.seeLatest')} onPress={discardReview} />
-      </>
-    );
+    return <StaleRecordNotice title={t('review.title')} error={error} onClose={discardReview} />;
   }
 
   return (
