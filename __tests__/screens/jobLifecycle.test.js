@@ -109,6 +109,12 @@ describe('Android back on the edit form', () => {
     expect(getHeading('Your job')).toBeOnTheScreen();
   });
 
+  test('does not offer to replace a published job with a material request', async () => {
+    await pressControl('radio', 'Building materials');
+
+    expect(screen.queryByText('Ask shops')).toBeNull();
+  });
+
   test('keeps the changes when the user continues editing', async () => {
     await fillField('Title', 'Blocked drain');
 

@@ -6,7 +6,7 @@ const path = require('node:path');
 const {verifyBundleSources} = require('./bundleSources');
 const {OUTPUT_DIRECTORY, PLATFORMS, runReactNativeCli} = require('./reactNativeCli');
 
-// The hermes-compiler package has no `bin` entry.
+// React Native installs hermes-compiler at the version of its engine. It has no `bin` entry.
 const HERMESC_PATH = path.join(
   path.dirname(require.resolve('hermes-compiler/package.json')),
   process.platform === 'darwin' ? 'hermesc/osx-bin/hermesc' : 'hermesc/linux64-bin/hermesc',

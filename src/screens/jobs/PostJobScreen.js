@@ -25,7 +25,7 @@ export const PostJobScreen = ({navigation}) => {
       publishForm={publishForm}
       countField="openJobCount"
       limitMessage={t('errors.open_job_limit_reached')}>
-      <JobFields />
+      <JobFields isNewJob />
     </PublishScreen>
   );
 };

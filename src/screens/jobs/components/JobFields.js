@@ -34,7 +34,7 @@ const MaterialRequestBanner = () => {
   );
 };
 
-export const JobFields = () => {
+export const JobFields = ({isNewJob = false}) => {
   const {t} = useTranslation();
   const urgencyOptions = [
     {value: 'normal', label: t('jobForm.normal')},
@@ -50,7 +50,7 @@ export const JobFields = () => {
           getLabel={trade => t(`trades.${trade}`)}
           requiredMessage={t('validation.tradeRequired')}
         />
-        <MaterialRequestBanner />
+        {isNewJob && <MaterialRequestBanner />}
       </Section>
       <Section title={t('jobForm.problemTitle')}>
         <Card>
