@@ -37,8 +37,9 @@ class ServiceArea:
 
 
 def calculate_distance_km(base_lat: float, base_lng: float, lat: float, lng: float) -> float:
-    lat_term = math.sin(math.radians(lat - base_lat) / 2) ** 2
-    lng_term = math.sin(math.radians(lng - base_lng) / 2) ** 2
+    # The cosine form of the haversine, since the sine form needs `power`, which is slow in SQL.
+    lat_term = (1 - math.cos(math.radians(lat - base_lat))) * 0.5
+    lng_term = (1 - math.cos(math.radians(lng - base_lng))) * 0.5
     haversine = lat_term + math.cos(math.radians(base_lat)) * math.cos(math.radians(lat)) * lng_term
     return 2 * EARTH_RADIUS_KM * math.asin(math.sqrt(min(1.0, haversine)))
 
@@ -71,8 +72,8 @@ def build_distance_column(
     lng: NumberExpression,
 ) -> ColumnElement[float]:
     """Return `calculate_distance_km` as SQL."""
-    lat_term = func.power(func.sin(func.radians(lat - base_lat) * 0.5), 2)
-    lng_term = func.power(func.sin(func.radians(lng - base_lng) * 0.5), 2)
+    lat_term = (1.0 - func.cos(func.radians(lat - base_lat))) * 0.5
+    lng_term = (1.0 - func.cos(func.radians(lng - base_lng))) * 0.5
     haversine = lat_term + func.cos(func.radians(base_lat)) * func.cos(func.radians(lat)) * lng_term
     return 2 * EARTH_RADIUS_KM * func.asin(func.sqrt(func.least(1.0, haversine)), type_=Double)
 
