@@ -7,7 +7,6 @@ from fastapi.middleware.cors import CORSMiddleware
 from dev.otp_sender import LoggingOtpSender
 from dev.settings import DevSettings
 from hirfa.app import create_app
-from hirfa.errors import NotFoundError
 from hirfa.realtime.push import SocketPushService
 
 logging.basicConfig(level=logging.INFO, format="%(levelname)s:     %(message)s")
@@ -24,10 +23,10 @@ app.add_middleware(
 
 
 @app.get("/dev/latest-code", include_in_schema=False)
-async def get_latest_code(phone: str = "") -> dict[str, str]:
-    """Return the latest code of `phone`, or without `phone` the latest code of all."""
+async def get_latest_code(phone: str = "") -> dict[str, str] | None:
+    """Return the latest code of `phone`, or without `phone` the latest of all; null if none."""
     # An unescaped "+" in a query string is decoded as a space.
     selected_phone = phone.replace(" ", "+") or otp_sender.latest_phone
     if selected_phone not in otp_sender.codes_by_phone:
-        raise NotFoundError("Sign-in code")
+        return None
     return {"phone": selected_phone, "code": otp_sender.codes_by_phone[selected_phone]}
