@@ -83,6 +83,15 @@ test('Post again publishes a copy of a closed material request', async () => {
   expect(listRequestBodies('POST /requests')).toMatchObject([REQUEST_INPUT]);
 });
 
+test('Post again does not copy a needed-by date that has passed', async () => {
+  await openOwnRequest(createRequest(createClient(), {status: 'expired', neededBy: '2020-01-01'}));
+
+  await pressButton('Post again');
+  await pressButton('Publish');
+
+  expect(screen.getByText('Choose a date.')).toBeOnTheScreen();
+});
+
 test('the hire sheet closes when an event confirms a hire whose response was lost', async () => {
   const job = createJob();
   createQuote(job);

@@ -1,11 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import {Banner, DetailScreen, Divider, NoCommissionBanner} from '~components/common';
 import {ChosenOffer} from '~components/offers';
 import {CollapsiblePost, PostAddress, PostAgainButton, PostPhotos} from '~components/posts';
 import {useOwnRequest} from '~hooks/usePostQueries';
 import {useRefetchOnFocus} from '~hooks/useRefetchOnFocus';
 import {REQUEST_DRAFT_KEY} from '~redux/draftsSlice';
+import {selectToday} from '~redux/marketSlice';
 import {useListRequestRepliesQuery} from '~services/repliesApi';
 import {joinFacts} from '~translations';
 import {AcceptSheet} from './components/AcceptSheet';
@@ -13,12 +15,13 @@ import {OpenRequestReplies} from './components/OpenRequestReplies';
 import {RequestItems} from './components/RequestItems';
 import {RequestMenu} from './components/RequestMenu';
 import {convertReplyToOffer} from './replyFormat';
-import {getRequestValues} from './requestForm';
+import {getRequestCopyValues} from './requestForm';
 import {formatRequestClosure, formatRequestSize, formatRequestTitle} from './requestFormat';
 
 export const OwnRequestScreen = ({route}) => {
   const {requestId} = route.params;
   const {t} = useTranslation();
+  const today = useSelector(selectToday);
   const [request, requestQuery] = useOwnRequest(requestId);
   const repliesQuery = useListRequestRepliesQuery(requestId);
   const [offerToAccept, setOfferToAccept] = useState(null);
@@ -39,7 +42,7 @@ export const OwnRequestScreen = ({route}) => {
     <PostAgainButton
       draftKey={REQUEST_DRAFT_KEY}
       routeName="PostRequest"
-      values={getRequestValues(request)}
+      values={getRequestCopyValues(request, today)}
     />
   );
 

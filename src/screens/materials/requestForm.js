@@ -17,6 +17,16 @@ export const getRequestValues = request => ({
   ...getAddressValues(request),
 });
 
+/**
+ * Returns the values for posting `request` again. A `neededBy` before `today` is left unset.
+ *
+ * @param {OwnerRequest} request
+ */
+export const getRequestCopyValues = (request, today) => ({
+  ...getRequestValues(request),
+  neededBy: request.neededBy < today ? null : request.neededBy,
+});
+
 /** @returns {MaterialRequestInput} */
 export const buildRequestBody = (values, {photoKeys}) => ({
   items: values.items.map(({name, qty, unit}) => ({name: name.trim(), qty: readNumber(qty), unit})),
